@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    ['module:react-native-dotenv', {moduleName: '@env'}],
+    'react-native-worklets/plugin',
+  ],
+};
