@@ -1,0 +1,50 @@
+/** Packages published as ES modules or as uncompiled React Native source. */
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@fortawesome/react-native-fontawesome',
+  '@noble',
+  'jose',
+];
+
+const ESBUILD_TRANSFORMER = '<rootDir>/test/support/jest/esbuildTransformer.js';
+
+const sharedConfig = {
+  testEnvironment: 'node',
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/build/'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/app/'],
+      transform: {'\\.(tsx?|js|md|html|pem)$': ESBUILD_TRANSFORMER},
+      setupFilesAfterEnv: ['<rootDir>/test/support/jest/setupCleanup.ts'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+      testEnvironmentOptions: {
+        customExportConditions: ['node', 'require', 'react-native'],
+      },
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      transform: {'\\.(md|html|pem)$': ESBUILD_TRANSFORMER},
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/jest/setupCleanup.ts',
+        '<rootDir>/test/support/jest/setupApp.ts',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,12 @@
+import '@shopify/flash-list/jestSetup';
+import {configure} from '@testing-library/react-native';
+import {setUpTests} from 'react-native-reanimated';
+import {WAIT_TIMEOUT_MS} from '../waitUntil';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+configure({asyncUtilTimeout: WAIT_TIMEOUT_MS});

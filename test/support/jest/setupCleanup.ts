@@ -1,0 +1,5 @@
+import {beginTestScope, endFileScope, endTestScope} from '../cleanup';
+
+beforeEach(beginTestScope);
+afterEach(endTestScope);
+afterAll(endFileScope);
