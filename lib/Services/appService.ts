@@ -1,0 +1,101 @@
+/** Assembles the app's stores and starts its long-running tasks. */
+import type {Unsubscribe} from '../Platform/system';
+import {createStores} from '../Stores/stores';
+import {startAccountSync} from './accountSyncService';
+import type {AppContext} from './appContext';
+import {startClockSync} from './clockService';
+import {startCounterSync} from './counterSyncService';
+import {startLinkHandling} from './linkService';
+import {startNotificationScheduler} from './notificationScheduler';
+import {startOperationSender} from './operationSender';
+import {startPurchaseRecovery} from './purchaseService';
+import {startPushMessages} from './pushMessageService';
+import {startReminderEnabling} from './reminderService';
+import type {Services} from './services';
+import {startSession} from './sessionService';
+import {startStorageProblemNotices} from './storageProblemService';
+import {combineSubscriptions} from './subscriptions';
+import {startSystemSync} from './systemService';
+import {createTicker} from './ticker';
+import {startWidgetSync} from './widgetService';
+
+export function createAppContext(services: Services): AppContext {
+  const stores = createStores(
+    services.storage,
+    services.locale.getLocaleSettings(),
+  );
+  return {
+    services,
+    stores,
+    database: {
+      firestore: services.firebase.firestore,
+      onListenerFailure: isFailed =>
+        stores.system.setState(state => ({
+          failedListenerCount: state.failedListenerCount + (isFailed ? 1 : -1),
+        })),
+    },
+    ticker: createTicker(
+      () =>
+        services.clock.getNowMs() + stores.preferences.getState().clockOffsetMs,
+    ),
+  };
+}
+
+function startDeviceTasks(context: AppContext, deviceId: string): Unsubscribe {
+  return combineSubscriptions([
+    startAccountSync(context, deviceId),
+    startCounterSync(context, deviceId),
+    startOperationSender(context),
+    startClockSync(context),
+    startPushMessages(context),
+    startReminderEnabling(context),
+    startPurchaseRecovery(context),
+  ]);
+}
+
+/** Runs the device tasks while the session status is `signed_in`. */
+function startDeviceTaskSupervisor(context: AppContext): Unsubscribe {
+  const {identity, session} = context.stores;
+  let runningDeviceId: string | null = null;
+  let stopTasks: Unsubscribe | null = null;
+
+  function updateTasks() {
+    const isSignedIn = session.getState().status === 'signed_in';
+    const deviceId = isSignedIn ? identity.getState().deviceId : null;
+    if (deviceId !== runningDeviceId) {
+      runningDeviceId = deviceId;
+      stopTasks?.();
+      stopTasks = deviceId ? startDeviceTasks(context, deviceId) : null;
+    }
+  }
+
+  return combineSubscriptions([
+    identity.subscribe(updateTasks),
+    session.subscribe(updateTasks),
+    () => stopTasks?.(),
+  ]);
+}
+
+/** Loads the cache, then signs in and syncs. Returns the function that stops everything. */
+export function startApp(context: AppContext): Unsubscribe {
+  const subscriptions = [
+    startStorageProblemNotices(context),
+    startSystemSync(context),
+  ];
+  let isStopped = false;
+  context.stores.hydrateStores().then(() => {
+    if (!isStopped) {
+      subscriptions.push(
+        startDeviceTaskSupervisor(context),
+        startSession(context),
+        startLinkHandling(context),
+        startNotificationScheduler(context),
+        startWidgetSync(context),
+      );
+    }
+  });
+  return () => {
+    isStopped = true;
+    combineSubscriptions(subscriptions)();
+  };
+}

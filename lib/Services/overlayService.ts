@@ -1,0 +1,61 @@
+import type {
+  Dialog,
+  DialogOptions,
+  ProReason,
+  Toast,
+} from '../Stores/overlayStore';
+import type {AppContext} from './appContext';
+
+export function showToast({stores}: AppContext, toast: Toast): void {
+  stores.overlays.setState({toast: {...toast}});
+}
+
+export function dismissToast({stores}: AppContext): void {
+  stores.overlays.setState({toast: null});
+}
+
+/** Resolves to whether the user confirmed. */
+export function showDialog(
+  {stores}: AppContext,
+  options: DialogOptions,
+): Promise<boolean> {
+  return new Promise(resolve => {
+    const dialog: Dialog = {
+      ...options,
+      answer(isConfirmed) {
+        stores.overlays.setState(({dialogs}) => ({
+          dialogs: dialogs.filter(other => other !== dialog),
+        }));
+        resolve(isConfirmed);
+      },
+    };
+    stores.overlays.setState(({dialogs}) => ({dialogs: [...dialogs, dialog]}));
+  });
+}
+
+/** Opens the Pro screen, and resolves to whether the device has Pro when it closes. */
+export function showProPrompt(
+  {stores}: AppContext,
+  reason: ProReason | null,
+): Promise<boolean> {
+  stores.overlays.getState().proPrompt?.answer(false);
+  return new Promise(resolve => {
+    stores.overlays.setState({
+      proPrompt: {
+        reason,
+        answer(isPro) {
+          stores.overlays.setState({proPrompt: null});
+          resolve(isPro);
+        },
+      },
+    });
+  });
+}
+
+/** Opens a counter as soon as the navigator is ready. */
+export function requestCounterScreen(
+  {stores}: AppContext,
+  counterId: string,
+): void {
+  stores.overlays.setState({requestedCounterId: counterId});
+}
