@@ -1,0 +1,9 @@
+import type {ReactNode} from 'react';
+
+interface Props {
+  children: ReactNode;
+}
+
+export function OverlayProvider({children}: Props) {
+  return children;
+}

@@ -1,0 +1,7 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+
+type Props = BottomTabBarProps;
+
+export function TabBar(_props: Props) {
+  return null;
+}

@@ -1,0 +1,26 @@
+import {useEffect, useState} from 'react';
+import type {Membership} from '../../lib/Domain/documents';
+import {watchMembers} from '../../lib/Services/memberListService';
+import {useIsSignedIn} from './storeHooks';
+import {useAppContext} from './useAppContext';
+
+/** Returns the live member list in joining order, or null until it has loaded. */
+export function useMembers(counterId: string): Membership[] | null {
+  const context = useAppContext();
+  const isSignedIn = useIsSignedIn();
+  const [loaded, setLoaded] = useState<{
+    counterId: string;
+    members: Membership[];
+  }>();
+
+  useEffect(
+    () =>
+      isSignedIn
+        ? watchMembers(context, counterId, members =>
+            setLoaded({counterId, members}),
+          )
+        : undefined,
+    [context, counterId, isSignedIn],
+  );
+  return loaded?.counterId === counterId ? loaded.members : null;
+}

@@ -1,0 +1,3 @@
+export function GroupsModal() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProModal() {
+  return null;
+}

@@ -1,0 +1,7 @@
+interface Props {
+  counterId: string;
+}
+
+export function CounterReminderRow(_props: Props) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RestoreIdentityModal() {
+  return null;
+}

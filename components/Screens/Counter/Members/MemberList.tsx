@@ -1,0 +1,7 @@
+interface Props {
+  counterId: string;
+}
+
+export function MemberList(_props: Props) {
+  return null;
+}

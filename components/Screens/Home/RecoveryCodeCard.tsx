@@ -1,0 +1,3 @@
+export function RecoveryCodeCard() {
+  return null;
+}

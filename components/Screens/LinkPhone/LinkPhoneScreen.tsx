@@ -1,0 +1,3 @@
+export function LinkPhoneScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationSettingsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationPromptScreen() {
+  return null;
+}

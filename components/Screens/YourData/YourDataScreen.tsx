@@ -1,0 +1,3 @@
+export function YourDataScreen() {
+  return null;
+}
