@@ -104,6 +104,8 @@ export type ActivityDetail =
       oldStartAt: string;
       newStartAt: string;
       oldBest: number;
+      /** Used by the server's undo only. */
+      oldLastResetAt?: number | null;
     }
   | {kind: 'removed_by_owner'}
   | {kind: 'became_owner'};
@@ -180,4 +182,13 @@ export function getEventNotificationId(
   occurrenceAt: number,
 ): string {
   return `event_${counterId}_${occurrenceAt}`;
+}
+
+/** `revision` counts the writes to the counter document before the change. */
+export function getChangeNotificationId(
+  counterId: string,
+  kind: PushContent['kind'],
+  revision: number,
+): string {
+  return `${kind}_${counterId}_${revision}`;
 }

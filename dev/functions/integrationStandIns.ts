@@ -1,0 +1,5 @@
+import type {IntegrationDependencies} from '../../functions/src/integrations';
+
+export function createIntegrationStandIns(): IntegrationDependencies {
+  return {};
+}

@@ -1,0 +1,64 @@
+/** Paged writes to every document of a query, which can be interrupted and resumed. */
+import type {Query, QueryDocumentSnapshot} from 'firebase-admin/firestore';
+import type {Clock} from './dependencies';
+import {
+  runOptimisticTransaction,
+  type OptimisticTransaction,
+} from './optimisticTransaction';
+
+export const PAGE_SIZE = 500;
+
+export interface Deadline {
+  hasPassed(): boolean;
+}
+
+export const NO_DEADLINE: Deadline = {hasPassed: () => false};
+
+export function createDeadline(clock: Clock, durationMs: number): Deadline {
+  const deadlineMs = clock.getNowMs() + durationMs;
+  return {hasPassed: () => clock.getNowMs() >= deadlineMs};
+}
+
+/**
+ * Calls `write` for each match, which must stop matching `query` as a result.
+ * Returns false if `deadline` passed before the last page.
+ */
+export async function drainQuery<Data>(
+  query: Query<Data>,
+  deadline: Deadline,
+  write: (
+    transaction: OptimisticTransaction,
+    snapshot: QueryDocumentSnapshot<Data>,
+  ) => void,
+): Promise<boolean> {
+  while (!deadline.hasPassed()) {
+    const matchCount = await runOptimisticTransaction(
+      query.firestore,
+      async transaction => {
+        const page = await transaction.runQuery(query.limit(PAGE_SIZE));
+        page.forEach(snapshot => write(transaction, snapshot));
+        return page.length;
+      },
+    );
+    if (matchCount < PAGE_SIZE) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Deletes the matches of each query in turn. Returns false if `deadline` passed first. */
+export async function deleteMatches(
+  queries: Query<unknown>[],
+  deadline: Deadline = NO_DEADLINE,
+): Promise<boolean> {
+  for (const query of queries) {
+    const isComplete = await drainQuery(query, deadline, (transaction, {ref}) =>
+      transaction.delete(ref),
+    );
+    if (!isComplete) {
+      return false;
+    }
+  }
+  return true;
+}

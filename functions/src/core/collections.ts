@@ -1,0 +1,60 @@
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+} from 'firebase-admin/firestore';
+import type {Streak} from '../../../lib/Domain/counter';
+import {
+  getMembershipId,
+  type ActivityEntry,
+  type ApiKey,
+  type Group,
+  type Invite,
+  type Membership,
+  type PushMessage,
+  type Reminder,
+} from '../../../lib/Domain/documents';
+import type {
+  SecretHashOwner,
+  StoredCounter,
+  StoredDevice,
+} from './storedDocuments';
+
+export function getCollections(firestore: Firestore) {
+  const getCollection = <Data>(name: string) =>
+    firestore.collection(name) as CollectionReference<Data>;
+  return {
+    devices: getCollection<StoredDevice>('devices'),
+    secretHashes: getCollection<SecretHashOwner>('secretHashes'),
+    groups: getCollection<Group>('groups'),
+    counters: getCollection<StoredCounter>('counters'),
+    streaks: getCollection<Streak>('streaks'),
+    memberships: getCollection<Membership>('memberships'),
+    invites: getCollection<Invite>('invites'),
+    activity: getCollection<ActivityEntry>('activity'),
+    reminders: getCollection<Reminder>('reminders'),
+    pushMessages: getCollection<PushMessage>('pushMessages'),
+    apiKeys: getCollection<ApiKey>('apiKeys'),
+    // Only the fields that erasure and purges use.
+    purchases: getCollection<{deviceId: string | null}>('purchases'),
+    rateLimits: getCollection<{expiresAt: number}>('rateLimits'),
+  };
+}
+
+export function getMembershipRef(
+  firestore: Firestore,
+  counterId: string,
+  deviceId: string,
+): DocumentReference<Membership> {
+  const {memberships} = getCollections(firestore);
+  return memberships.doc(getMembershipId(counterId, deviceId));
+}
+
+/** The ID contains `opId`, so an operation can be stored only once. */
+export function getActivityRef(
+  firestore: Firestore,
+  counterId: string,
+  opId: string,
+): DocumentReference<ActivityEntry> {
+  return getCollections(firestore).activity.doc(`${counterId}_${opId}`);
+}
