@@ -2,9 +2,14 @@
 import {DateTime, IANAZone} from 'luxon';
 import {DAY_MS, MINUTE_MS} from './durations';
 
+/** Positive east of Greenwich. */
+export function getOffsetMinutes(instantMs: number, timeZone: string): number {
+  return IANAZone.create(timeZone).offset(instantMs);
+}
+
 /** Returns the wall-clock time in `timeZone` at an instant: `2027-06-12T15:00`. */
 export function getLocalDateTime(instantMs: number, timeZone: string): string {
-  const offsetMs = IANAZone.create(timeZone).offset(instantMs) * MINUTE_MS;
+  const offsetMs = getOffsetMinutes(instantMs, timeZone) * MINUTE_MS;
   return new Date(instantMs + offsetMs).toISOString().slice(0, 16);
 }
 

@@ -48,15 +48,26 @@ export function getTargetInstant(target: Target): number {
 }
 
 /** Computes from the original date, so 31 January gives 28 February, then 31 March. */
+export function getOccurrenceTime(
+  schedule: Target & Pick<Schedule, 'recurrence'>,
+  index: number,
+): string {
+  const {targetLocalDateTime, recurrence} = schedule;
+  if (recurrence === null || index === 0) {
+    return targetLocalDateTime;
+  }
+  const offset = {[PERIODS[recurrence].unit]: index};
+  const date = addToDate(getDatePart(targetLocalDateTime), offset);
+  return `${date}T${getTimePart(targetLocalDateTime)}`;
+}
+
 export function getOccurrence(
   schedule: Target & Pick<Schedule, 'recurrence'>,
   index: number,
 ): Occurrence {
-  const {targetLocalDateTime, timeZone, recurrence} = schedule;
-  const offset = recurrence ? {[PERIODS[recurrence].unit]: index} : {};
-  const date = addToDate(getDatePart(targetLocalDateTime), offset);
-  const localDateTime = `${date}T${getTimePart(targetLocalDateTime)}`;
-  return {index, localDateTime, at: getInstant(localDateTime, timeZone)};
+  const localDateTime = getOccurrenceTime(schedule, index);
+  const at = getInstant(localDateTime, schedule.timeZone);
+  return {index, localDateTime, at};
 }
 
 function findRepeatAfter(
