@@ -1,0 +1,105 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View, type AccessibilityProps} from 'react-native';
+import type {CounterAppearance} from '../../lib/Domain/counter';
+import type {RowFigure} from '../../lib/Helpers/rowFigureHelper';
+import {
+  CARD_PADDING,
+  MAX_DISPLAY_FONT_SCALE,
+  TALL_ROW_HEIGHT,
+  useAccentColours,
+} from '../../styles';
+import {AppText} from './AppText';
+import {COUNTER_ICONS} from './counterIcons';
+import {IconTile} from './IconTile';
+import {RowPressable} from './RowPressable';
+
+interface Props extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
+  counter: Pick<CounterAppearance, 'name' | 'colour' | 'icon'>;
+  subtitle: string;
+  hasError?: boolean;
+  figure?: RowFigure;
+  /** Buttons beside the row's own touch area. */
+  controls?: ReactNode;
+  /** Places `controls` below the name, for values too long to fit beside it. */
+  isStacked?: boolean;
+  onPress(): void;
+  onLongPress?(): void;
+}
+
+export function CounterRow({
+  counter,
+  subtitle,
+  hasError,
+  figure,
+  controls,
+  isStacked,
+  ...pressableProps
+}: Props) {
+  const {accent} = useAccentColours(counter.colour);
+  const label = [counter.name, figure?.description, subtitle]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <View style={!isStacked && styles.inline}>
+      <RowPressable
+        aria-label={label}
+        {...pressableProps}
+        style={[
+          styles.row,
+          !isStacked && styles.filling,
+          controls ? styles.besideControls : null,
+        ]}>
+        <IconTile icon={COUNTER_ICONS[counter.icon]} colour={counter.colour} />
+        <View style={styles.filling}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {counter.name}
+          </AppText>
+          <AppText
+            variant={hasError ? 'captionStrong' : 'caption'}
+            tone={hasError ? 'danger' : 'secondary'}
+            numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        </View>
+        {figure && (
+          <View style={styles.figure}>
+            <AppText
+              variant={figure.isMuted ? 'label' : 'value'}
+              tone="secondary"
+              color={figure.isMuted ? undefined : accent}
+              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+              {figure.text}
+            </AppText>
+            {figure.caption ? (
+              <AppText
+                variant="caption"
+                tone="secondary"
+                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+                {figure.caption}
+              </AppText>
+            ) : null}
+          </View>
+        )}
+      </RowPressable>
+      {controls}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: {flexDirection: 'row'},
+  filling: {flex: 1},
+  row: {
+    minHeight: TALL_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 10,
+  },
+  besideControls: {paddingRight: 4},
+  figure: {alignItems: 'flex-end'},
+});

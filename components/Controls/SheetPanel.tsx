@@ -1,0 +1,150 @@
+import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
+import {useEffect, type ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  createThemedStyles,
+  RADII,
+  SCREEN_MARGIN,
+  SECTION_GAP,
+} from '../../styles';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+export interface SheetPanelProps {
+  /** Also names the sheet for screen readers. */
+  title: string;
+  /** Omits the title bar, for content that shows its own heading and way out. */
+  isTitleHidden?: boolean;
+  onClose(): void;
+  children: ReactNode;
+  /** False when `children` is a list of its own; the sheet then takes the full height, without margins. */
+  isScrollable?: boolean;
+  /** Pinned below the content, above the keyboard. */
+  footer?: ReactNode;
+}
+
+const ENTER_DURATION_MS = 280;
+
+export function SheetPanel({
+  title,
+  isTitleHidden,
+  onClose,
+  children,
+  isScrollable = true,
+  footer,
+}: SheetPanelProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(
+      withTiming(1, {
+        duration: ENTER_DURATION_MS,
+        easing: Easing.out(Easing.cubic),
+      }),
+    );
+  }, [progress]);
+  const backdropStyle = useAnimatedStyle(() => ({opacity: progress.value}));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: (1 - progress.value) * windowHeight * 0.6}],
+  }));
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Animated.View style={[styles.backdrop, backdropStyle]} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="sheet-backdrop"
+        onPress={onClose}
+        style={[
+          isScrollable && styles.filling,
+          {minHeight: insets.top + SCREEN_MARGIN},
+        ]}
+      />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          !isScrollable && styles.filling,
+          {paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN)},
+          panelStyle,
+        ]}>
+        {!isTitleHidden && (
+          <View style={styles.titleBar}>
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              style={styles.filling}>
+              {title}
+            </AppText>
+            <IconButton
+              icon={faXmark}
+              label="Close"
+              variant="tinted"
+              size={32}
+              onPress={onClose}
+            />
+          </View>
+        )}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.scroll}
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.filling}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({colours}) =>
+  StyleSheet.create({
+    container: {flex: 1},
+    backdrop: {...StyleSheet.absoluteFill, backgroundColor: colours.backdrop},
+    filling: {flex: 1},
+    panel: {
+      flexShrink: 1,
+      paddingTop: 12,
+      borderTopLeftRadius: RADII.sheet,
+      borderTopRightRadius: RADII.sheet,
+      backgroundColor: colours.sheet,
+    },
+    titleBar: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 8,
+      paddingLeft: SCREEN_MARGIN + 6,
+      paddingRight: 10,
+      paddingBottom: 8,
+    },
+    scroll: {flexGrow: 0},
+    content: {gap: SECTION_GAP, paddingHorizontal: SCREEN_MARGIN},
+    footer: {gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: SECTION_GAP},
+  }),
+);

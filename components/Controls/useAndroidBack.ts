@@ -1,0 +1,20 @@
+import {useEffect, useEffectEvent} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** Takes over Android's back button while `isEnabled`; the last one enabled wins. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

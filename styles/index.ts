@@ -1,0 +1,5 @@
+export * from './colours';
+export * from './metrics';
+export * from './palettes';
+export * from './theme';
+export * from './typography';
