@@ -11,9 +11,13 @@ export function useLaunchPhase(): LaunchPhase | null {
     stores.identity,
     state => state.displayName !== null,
   );
-  const isPromptDue = useStore(
+  const isPromptAnswered = useStore(
     stores.preferences,
-    state => !state.isNotificationPromptAnswered,
+    state => state.isNotificationPromptAnswered,
+  );
+  const isPromptDeferred = useStore(
+    stores.session,
+    state => state.isNotificationPromptDeferred,
   );
   if (!isHydrated) {
     return null;
@@ -21,5 +25,5 @@ export function useLaunchPhase(): LaunchPhase | null {
   if (!hasName) {
     return 'welcome';
   }
-  return isPromptDue ? 'notification_prompt' : 'main';
+  return isPromptAnswered || isPromptDeferred ? 'main' : 'notification_prompt';
 }

@@ -7,9 +7,13 @@ import type {Device} from '../Domain/documents';
 import type {Unsubscribe} from '../Platform/system';
 import {requestSignIn} from './actionService';
 import type {AppContext} from './appContext';
+import {storeDevice} from './localIdentityService';
 import {combineSubscriptions} from './subscriptions';
 
-/** Mirrors the device document, groups and reminders into the account store. */
+/**
+ * Mirrors the device document, groups and reminders into the account store.
+ * An erased device or a replaced recovery code makes the session verify itself.
+ */
 export function startAccountSync(
   context: AppContext,
   deviceId: string,
@@ -21,8 +25,11 @@ export function startAccountSync(
       requestSignIn(context);
       return;
     }
-    stores.account.setState({device});
-    stores.identity.setState({displayName: device.displayName});
+    const previousVersion = stores.account.getState().device?.sessionVersion;
+    storeDevice(context, device);
+    if (device.sessionVersion !== previousVersion) {
+      requestSignIn(context);
+    }
   }
 
   return combineSubscriptions([

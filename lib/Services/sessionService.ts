@@ -1,71 +1,116 @@
-/** Creates or recovers the anonymous identity and keeps it signed in. */
-import {getFailureReason} from '../Apis/apiError';
-import {getPersistedUid, signInAsNewUser} from '../Apis/identityApi';
-import {createRecoveryCode} from '../Domain/recoveryCode';
-import {hashSecret} from '../Domain/secrets';
+/** Keeps the anonymous identity signed in, and reports progress as the session status. */
+import {getFailureReason, type FailureReason} from '../Apis/apiError';
+import {subscribeToSignOut} from '../Apis/identityApi';
+import {SECOND_MS} from '../Domain/durations';
 import type {Unsubscribe} from '../Platform/system';
+import type {SessionStatus} from '../Stores/sessionStore';
 import {requestSignIn} from './actionService';
 import type {AppContext} from './appContext';
-import {subscribeToSelection} from './subscriptions';
+import {
+  adoptDevice,
+  countUnsentOperations,
+  endSession,
+  enqueueIdentityTask,
+} from './localIdentityService';
+import {startNotificationPromptRules} from './onboardingService';
+import {findExistingDevice, registerDevice} from './signInService';
+import {
+  combineSubscriptions,
+  subscribeToSelection,
+  waitForState,
+} from './subscriptions';
 import {waitBeforeRetry} from './systemService';
 
-/** Accepts the first-launch name. Registration follows when the server is reachable. */
-export function startWithName(context: AppContext, displayName: string): void {
-  context.stores.identity.setState({displayName});
-  requestSignIn(context);
-}
+/** The spinner gives way to the offline banner after this long; the attempt continues. */
+export const SLOW_SIGN_IN_MS = 5 * SECOND_MS;
 
-async function signInDevice(
-  {services, stores}: AppContext,
-  displayName: string,
-): Promise<string> {
-  const {auth} = services.firebase;
-  const uid = (await getPersistedUid(auth)) ?? (await signInAsNewUser(auth));
-  if (uid !== stores.identity.getState().deviceId) {
-    const secret =
-      (await services.secretStorage.getSecret()) ?? createRecoveryCode();
-    await services.secretStorage.setSecret(secret);
-    await services.callFunction('registerDevice', {
-      displayName,
-      secretHash: hashSecret(secret),
-    });
+const FAILURE_STATUSES: Partial<Record<FailureReason, SessionStatus>> = {
+  sign_in_refused: 'refused',
+  keychain_unavailable: 'refused',
+  invalid_argument: 'refused',
+  sign_up_limit_exceeded: 'sign_up_limit_exceeded',
+};
+
+async function signIn(context: AppContext, signal: AbortSignal): Promise<void> {
+  const {identity, session} = context.stores;
+  const device = signal.aborted ? null : await findExistingDevice(context);
+  if (signal.aborted) {
+    return;
   }
-  return uid;
+  const {deviceId, displayName} = identity.getState();
+  if (device) {
+    await adoptDevice(context, device);
+  } else if (deviceId) {
+    await endSession(context, {
+      unsentOperationCount: countUnsentOperations(context),
+    });
+  } else if (displayName) {
+    await adoptDevice(context, await registerDevice(context, displayName));
+  } else {
+    session.setState({status: 'signed_out'});
+  }
 }
 
 async function signInWithRetry(
   context: AppContext,
   signal: AbortSignal,
 ): Promise<void> {
-  const {identity, session} = context.stores;
-  const {displayName} = identity.getState();
-  for (let retryIndex = 0; displayName && !signal.aborted; retryIndex += 1) {
+  for (let retryIndex = 0; !signal.aborted; retryIndex += 1) {
     try {
-      identity.setState({deviceId: await signInDevice(context, displayName)});
-      session.setState({status: 'signed_in'});
-      return;
+      return await enqueueIdentityTask(context, () => signIn(context, signal));
     } catch (error) {
-      const isRefused = getFailureReason(error) === 'sign_in_refused';
-      session.setState({status: isRefused ? 'refused' : 'unreachable'});
+      if (!signal.aborted) {
+        context.stores.session.setState({
+          status: FAILURE_STATUSES[getFailureReason(error)] ?? 'unreachable',
+        });
+      }
       await waitBeforeRetry(context, retryIndex, signal);
     }
   }
 }
 
-export function startSession(context: AppContext): Unsubscribe {
-  let controller = new AbortController();
-  signInWithRetry(context, controller.signal);
-  const unsubscribe = subscribeToSelection(
-    context.stores.session,
-    state => state.signInRequestCount,
-    () => {
-      controller.abort();
-      controller = new AbortController();
-      signInWithRetry(context, controller.signal);
-    },
+async function reportSlowSignIn(
+  {stores}: AppContext,
+  signal: AbortSignal,
+): Promise<void> {
+  const isSettled = await waitForState(
+    stores.session,
+    ({status}) => status !== 'connecting',
+    SLOW_SIGN_IN_MS,
+    signal,
   );
-  return () => {
+  if (!isSettled && !signal.aborted) {
+    stores.session.setState({status: 'unreachable'});
+  }
+}
+
+export function startSession(context: AppContext): Unsubscribe {
+  const {session} = context.stores;
+  const isSignedIn = () => session.getState().status === 'signed_in';
+  let controller = new AbortController();
+
+  function restartSignIn() {
     controller.abort();
-    unsubscribe();
-  };
+    controller = new AbortController();
+    if (!isSignedIn()) {
+      session.setState({status: 'connecting'});
+      reportSlowSignIn(context, controller.signal);
+    }
+    signInWithRetry(context, controller.signal);
+  }
+
+  restartSignIn();
+  return combineSubscriptions([
+    subscribeToSelection(
+      session,
+      state => state.signInRequestCount,
+      restartSignIn,
+    ),
+    subscribeToSignOut(
+      context.services.firebase.auth,
+      () => isSignedIn() && requestSignIn(context),
+    ),
+    startNotificationPromptRules(context),
+    () => controller.abort(),
+  ]);
 }
