@@ -1,0 +1,9 @@
+import {TurboModuleRegistry, type TurboModule} from 'react-native';
+
+export interface Spec extends TurboModule {
+  publishSnapshot(snapshotJson: string): Promise<void>;
+  setApiKey(apiKey: string): Promise<void>;
+  clearWidgetData(): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('WidgetBridge');
