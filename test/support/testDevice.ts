@@ -11,6 +11,7 @@ import type {FirebaseClients} from '../../lib/Apis/firebaseClients';
 import {createUuid} from '../../lib/Domain/random';
 import {createRecoveryCode} from '../../lib/Domain/recoveryCode';
 import {hashSecret} from '../../lib/Domain/secrets';
+import type {TestLogin} from '../fakes/onboarding';
 import {adminFirestore} from './admin';
 import {addTestCleanup} from './cleanup';
 
@@ -18,11 +19,7 @@ export interface TestClient extends FirebaseClients {
   callFunction: CallFunction;
 }
 
-export interface TestDevice extends TestClient {
-  deviceId: string;
-  displayName: string;
-  recoveryCode: string;
-}
+export type TestDevice = TestClient & TestLogin;
 
 export interface TestDeviceOptions {
   displayName?: string;

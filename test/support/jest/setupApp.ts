@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
+import {assertConsoleIsClean, recordConsoleMessage} from '../consoleGuard';
 import {WAIT_TIMEOUT_MS} from '../waitUntil';
 
 jest.mock(
@@ -10,3 +11,13 @@ jest.mock(
 
 setUpTests();
 configure({asyncUtilTimeout: WAIT_TIMEOUT_MS});
+
+console.error = recordConsoleMessage;
+console.warn = recordConsoleMessage;
+
+beforeEach(() => {
+  // Listeners on the emulators update the screen at any time, so no `act` call can enclose them.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+});
+
+afterEach(assertConsoleIsClean);
