@@ -19,16 +19,30 @@ const sharedConfig = {
   ],
 };
 
+const nodeConfig = {
+  ...sharedConfig,
+  transform: {'\\.(tsx?|js|md|html|pem)$': ESBUILD_TRANSFORMER},
+};
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
     {
-      ...sharedConfig,
+      ...nodeConfig,
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/test/app/'],
-      transform: {'\\.(tsx?|js|md|html|pem)$': ESBUILD_TRANSFORMER},
+      testPathIgnorePatterns: ['<rootDir>/test/(app|browser)/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/jest/setupCleanup.ts'],
+    },
+    {
+      ...nodeConfig,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/support/jest/buildPreview.ts',
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/jest/setupCleanup.ts',
+        '<rootDir>/test/support/jest/setupBrowser.ts',
+      ],
     },
     {
       ...sharedConfig,

@@ -5,3 +5,5 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 export function resolveFromRoot(...segments: string[]): string {
   return path.join(ROOT_DIRECTORY, ...segments);
 }
+
+export const PHONE_BUNDLE_PATH = resolveFromRoot('build/preview/phone.js');

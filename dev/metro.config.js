@@ -1,0 +1,22 @@
+/** Bundles the browser preview. Its only mapping is the renderer: react-native to react-native-web. */
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const path = require('node:path');
+
+module.exports = mergeConfig(getDefaultConfig(path.resolve(__dirname, '..')), {
+  resolver: {
+    platforms: ['web'],
+    resolverMainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: ['browser'],
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        {...context, preferNativePlatform: false},
+        moduleName === 'react-native' ? 'react-native-web' : moduleName,
+        platform,
+      ),
+  },
+  serializer: {getModulesRunBeforeMainModule: () => []},
+  transformer: {
+    assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+  },
+  reporter: {update() {}},
+});

@@ -1,0 +1,28 @@
+import {SECOND_MS} from '../../../lib/Domain/durations';
+import type {FakePlatform} from '../../../test/fakes/fakePlatform';
+import {createElement} from '../createElement';
+
+const BANNER_DURATION_MS = 8 * SECOND_MS;
+
+/** Fires triggers when they are due, and shows each notification as a banner that opens its counter. */
+export function showNotificationBanners({push, clock}: FakePlatform): void {
+  setInterval(() => push.fireDueTriggers(clock.getNowMs()), SECOND_MS);
+
+  push.displays.subscribe(({counterId, title, body}) => {
+    const banner = createElement(
+      'button',
+      {
+        className: 'notification-banner',
+        onclick() {
+          banner.remove();
+          push.fireOpen(counterId);
+        },
+      },
+      createElement('img', {src: '/icon.svg', alt: ''}),
+      createElement('strong', {}, title),
+      createElement('span', {}, body),
+    );
+    document.getElementById('notifications')?.prepend(banner);
+    setTimeout(() => banner.remove(), BANNER_DURATION_MS);
+  });
+}

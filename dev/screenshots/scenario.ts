@@ -1,0 +1,19 @@
+import type {
+  BrowserPhone,
+  BrowserPhoneOptions,
+} from '../../test/support/browser/browserPhone';
+
+export interface ScenarioPhone extends BrowserPhone {
+  /** Saves the current screen in every scheme and width, and checks its accessibility. */
+  capture(name: string): Promise<void>;
+}
+
+export type OpenPhone = (
+  options?: BrowserPhoneOptions,
+) => Promise<ScenarioPhone>;
+
+/** Arranges its own data, then drives a phone and captures one or more screens. */
+export type Scenario = (openPhone: OpenPhone) => Promise<void>;
+
+/** The default export of each file in `scenarios/`, keyed by scenario name. */
+export type Scenarios = Record<string, Scenario>;

@@ -1,0 +1,113 @@
+/** Sample data for the preview and the screenshots, created through the real callables. */
+import {doc, setDoc} from 'firebase/firestore';
+import type {Group} from '../../lib/Domain/documents';
+import {DAY_MS} from '../../lib/Domain/durations';
+import {createUuid} from '../../lib/Domain/random';
+import {
+  addMember,
+  applyDeltas,
+  createCountdown,
+  createDaysSinceCounter,
+  createUpDownCounter,
+  getLocalDate,
+  TEST_TIME_ZONE,
+} from '../../test/support/counterBuilders';
+import {createTestDevice, type TestDevice} from '../../test/support/testDevice';
+import {adminFirestore} from '../emulatorAdmin';
+
+async function createGroup(
+  {firestore, deviceId}: TestDevice,
+  name: string,
+  sort: number,
+) {
+  const group: Group = {id: createUuid(), ownerDeviceId: deviceId, name, sort};
+  await setDoc(doc(firestore, 'groups', group.id), group);
+  return group.id;
+}
+
+/** No callable can set `scheduledAt`, from which a countdown's progress ring fills. */
+function backdateCountdown(counterId: string, dayCount: number) {
+  return adminFirestore
+    .doc(`counters/${counterId}`)
+    .update({scheduledAt: Date.now() - dayCount * DAY_MS});
+}
+
+async function createOwnedCounters(owner: TestDevice, timeZone: string) {
+  const teamId = await createGroup(owner, 'Team', 0);
+  const personalId = await createGroup(owner, 'Personal', 1);
+  return {
+    wedding: await createCountdown(owner, {
+      name: "Mia & Jon's wedding",
+      icon: 'heart',
+      background: 'waves',
+      targetLocalDateTime: `${getLocalDate({days: 42}, timeZone)}T16:00`,
+      timeZone,
+    }),
+    guests: await createUpDownCounter(owner, {
+      name: 'Guests in',
+      icon: 'door-open',
+      startValue: 140,
+      min: 0,
+      target: 200,
+      groupId: teamId,
+    }),
+    coffee: await createUpDownCounter(owner, {
+      name: 'Coffee bags',
+      colour: 'amber',
+      icon: 'mug-hot',
+      startValue: 9,
+      min: 0,
+      groupId: teamId,
+    }),
+    smokeFree: await createDaysSinceCounter(owner, {
+      name: 'Smoke-free',
+      icon: 'seedling',
+      background: 'mountains',
+      startAt: getLocalDate({days: -87}, timeZone),
+      timeZone,
+      groupId: personalId,
+    }),
+    trip: await createCountdown(owner, {
+      name: 'Lisbon trip',
+      colour: 'teal',
+      icon: 'plane',
+      background: 'city',
+      targetLocalDateTime: `${getLocalDate({days: 95}, timeZone)}T12:30`,
+      timeZone: 'Europe/Lisbon',
+      groupId: personalId,
+    }),
+    pushUps: await createUpDownCounter(owner, {
+      colour: 'violet',
+      icon: 'dumbbell',
+      startValue: 580,
+      step: 10,
+      target: 1000,
+      groupId: personalId,
+    }),
+  };
+}
+
+/** Sam owns six counters. Mia edits four of them; Jon edits `guests` and views `wedding`. */
+export async function createSampleCounters(timeZone = TEST_TIME_ZONE) {
+  const [sam, mia, jon] = await Promise.all([
+    createTestDevice({displayName: 'Sam'}),
+    createTestDevice({displayName: 'Mia'}),
+    createTestDevice({displayName: 'Jon'}),
+  ]);
+  const counterIds = await createOwnedCounters(sam, timeZone);
+  const {wedding, guests, coffee, trip, pushUps} = counterIds;
+
+  await Promise.all(
+    [wedding, guests, coffee, trip].map(id => addMember(sam, id, mia)),
+  );
+  await addMember(sam, wedding, jon, 'viewer');
+  await addMember(sam, guests, jon);
+  await backdateCountdown(wedding, 110);
+  await backdateCountdown(trip, 40);
+  await applyDeltas(sam, pushUps, [20, 10, 30]);
+  await applyDeltas(mia, coffee, [-1, -1]);
+  await applyDeltas(sam, guests, [1, 1, 1]);
+  await applyDeltas(jon, guests, [1, -1, 1, 1]);
+  await applyDeltas(mia, guests, [1, 1, 1]);
+  return {sam, mia, jon, counterIds};
+}

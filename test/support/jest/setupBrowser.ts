@@ -1,0 +1,3 @@
+import {assertConsoleIsClean} from '../consoleGuard';
+
+afterEach(assertConsoleIsClean);
