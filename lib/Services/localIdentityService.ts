@@ -62,11 +62,6 @@ export async function adoptDevice(
 }
 
 export function storeDevice({stores}: AppContext, device: Device): void {
-  const previous = stores.account.getState().device;
-  if (previous && device.sessionVersion > previous.sessionVersion) {
-    // Replacing the recovery code revokes every API key, the widgets' included.
-    stores.preferences.setState({widgetKeyId: null});
-  }
   stores.account.setState({device});
   stores.identity.setState({displayName: device.displayName});
 }

@@ -1,3 +1,79 @@
+import {faBorderAll} from '@fortawesome/free-solid-svg-icons/faBorderAll';
+import {faEnvelope} from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import {faFileLines} from '@fortawesome/free-solid-svg-icons/faFileLines';
+import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
+import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
+import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import {faRightToBracket} from '@fortawesome/free-solid-svg-icons/faRightToBracket';
+import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import {useNavigation} from '@react-navigation/native';
+import {
+  openPolicy,
+  openSupportMail,
+} from '../../../lib/Services/helpLinkService';
+import {ListRow, Section, TabScreen} from '../../Controls';
+import {useAppContext} from '../../Hooks/useAppContext';
+import {DeleteDataRow} from '../YourData/DeleteDataRow';
+import {NotificationSettingsSection} from './NotificationSettingsSection';
+import {ProCard} from './ProCard';
+import {ProfileCard} from './ProfileCard';
+
 export function SettingsScreen() {
-  return null;
+  const context = useAppContext();
+  const navigation = useNavigation();
+  return (
+    <TabScreen title="Settings">
+      <ProfileCard />
+      <ProCard />
+      <NotificationSettingsSection />
+      <Section title="Automate">
+        <ListRow
+          icon={faBorderAll}
+          label="Widgets and shortcuts"
+          onPress={() => navigation.navigate('WidgetHelp')}
+        />
+        <ListRow
+          icon={faKey}
+          label="API keys"
+          onPress={() => navigation.navigate('ApiKeys')}
+        />
+      </Section>
+      <Section title="Privacy">
+        <ListRow
+          icon={faMobileScreen}
+          label="Use on another phone"
+          onPress={() => navigation.navigate('LinkPhone')}
+        />
+        <ListRow
+          icon={faRightToBracket}
+          label="Enter a recovery code"
+          onPress={() => navigation.navigate('RestoreIdentity')}
+        />
+        <ListRow
+          icon={faShieldHalved}
+          label="Your data"
+          onPress={() => navigation.navigate('YourData')}
+        />
+        <DeleteDataRow />
+      </Section>
+      <Section title="About">
+        <ListRow
+          icon={faLock}
+          label="Privacy policy"
+          onPress={() => openPolicy(context, 'privacy')}
+        />
+        <ListRow
+          icon={faFileLines}
+          label="Terms"
+          onPress={() => openPolicy(context, 'terms')}
+        />
+        <ListRow
+          icon={faEnvelope}
+          label="Contact support"
+          subtitle={context.services.config.supportEmail}
+          onPress={() => openSupportMail(context)}
+        />
+      </Section>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,34 @@
+import {StyleSheet, View} from 'react-native';
+import {openPolicy} from '../../../lib/Services/helpLinkService';
+import {AppText, Button} from '../../Controls';
+import {useAppContext} from '../../Hooks/useAppContext';
+
+export function PolicyLinks() {
+  const context = useAppContext();
+  return (
+    <View style={styles.container}>
+      <AppText variant="caption" tone="secondary" isCentered>
+        By starting, you accept the terms and privacy policy.
+      </AppText>
+      <View style={styles.links}>
+        <Button
+          label="Terms"
+          variant="text"
+          isCompact
+          onPress={() => openPolicy(context, 'terms')}
+        />
+        <Button
+          label="Privacy policy"
+          variant="text"
+          isCompact
+          onPress={() => openPolicy(context, 'privacy')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {marginTop: 'auto', marginBottom: -16},
+  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+});
