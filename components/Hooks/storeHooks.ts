@@ -55,3 +55,10 @@ export function useIsSignedIn(): boolean {
     state => state.status === 'signed_in',
   );
 }
+
+/** Like `useCounterView`, without the value, so that it does not re-render on taps. */
+export function useCounterEntry(counterId: string): CounterEntry | undefined {
+  return useStore(useAppContext().stores.counters.list, ({entries}) =>
+    entries.find(({counter}) => counter.id === counterId),
+  );
+}

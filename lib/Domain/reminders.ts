@@ -4,6 +4,14 @@ import type {Reminder} from './documents';
 export type ReminderTime =
   {kind: 'daily'; time: string} | {kind: 'before_event'; offsetMinutes: number};
 
+export const OFFSET_UNIT_MINUTES = {
+  minute: 1,
+  hour: 60,
+  day: 24 * 60,
+  week: 7 * 24 * 60,
+};
+export type OffsetUnit = keyof typeof OFFSET_UNIT_MINUTES;
+
 /** Equal times have equal keys, so saving a reminder twice stores it once. */
 export function getReminderKey(reminder: ReminderTime): string {
   return reminder.kind === 'daily'

@@ -1,6 +1,7 @@
 import type {Database} from '../Apis/liveData';
 import type {Stores} from '../Stores/stores';
 import type {Services} from './services';
+import type {TaskQueue} from './taskQueue';
 import type {Ticker} from './ticker';
 
 /** One running app. Every workflow takes it as its first parameter. */
@@ -9,4 +10,6 @@ export interface AppContext {
   stores: Stores;
   database: Database;
   ticker: Ticker;
+  /** Serializes scheduling and showing, which share the delivery record. */
+  enqueueNotificationTask: TaskQueue;
 }

@@ -3,6 +3,7 @@ import type {Unsubscribe} from '../Platform/system';
 import {createStores} from '../Stores/stores';
 import {startAccountSync} from './accountSyncService';
 import type {AppContext} from './appContext';
+import {startBackgroundRefresh} from './backgroundRefreshService';
 import {startClockSync} from './clockService';
 import {startCounterSync} from './counterSyncService';
 import {startLinkHandling} from './linkService';
@@ -16,6 +17,7 @@ import {startSession} from './sessionService';
 import {startStorageProblemNotices} from './storageProblemService';
 import {combineSubscriptions} from './subscriptions';
 import {startSystemSync} from './systemService';
+import {createTaskQueue} from './taskQueue';
 import {createTicker} from './ticker';
 import {startWidgetSync} from './widgetService';
 
@@ -34,6 +36,9 @@ export function createAppContext(services: Services): AppContext {
           failedListenerCount: state.failedListenerCount + (isFailed ? 1 : -1),
         })),
     },
+    enqueueNotificationTask: createTaskQueue(error =>
+      services.crashReporter.reportError(error),
+    ),
     ticker: createTicker(
       () =>
         services.clock.getNowMs() + stores.preferences.getState().clockOffsetMs,
@@ -47,7 +52,7 @@ function startDeviceTasks(context: AppContext, deviceId: string): Unsubscribe {
     startCounterSync(context, deviceId),
     startOperationSender(context),
     startClockSync(context),
-    startPushMessages(context),
+    startPushMessages(context, deviceId),
     startReminderEnabling(context),
     startPurchaseRecovery(context),
   ]);
@@ -76,8 +81,23 @@ function startDeviceTaskSupervisor(context: AppContext): Unsubscribe {
   ]);
 }
 
-/** Loads the cache, then signs in and syncs. Returns the function that stops everything. */
-export function startApp(context: AppContext): Unsubscribe {
+type StartTask = (context: AppContext) => Unsubscribe;
+
+const SYNC_TASKS: StartTask[] = [
+  startDeviceTaskSupervisor,
+  startSession,
+  startWidgetSync,
+];
+const INTERACTIVE_TASKS: StartTask[] = [
+  startLinkHandling,
+  startNotificationScheduler,
+  startBackgroundRefresh,
+];
+
+function startAfterHydration(
+  context: AppContext,
+  tasks: StartTask[],
+): Unsubscribe {
   const subscriptions = [
     startStorageProblemNotices(context),
     startSystemSync(context),
@@ -85,17 +105,21 @@ export function startApp(context: AppContext): Unsubscribe {
   let isStopped = false;
   context.stores.hydrateStores().then(() => {
     if (!isStopped) {
-      subscriptions.push(
-        startDeviceTaskSupervisor(context),
-        startSession(context),
-        startLinkHandling(context),
-        startNotificationScheduler(context),
-        startWidgetSync(context),
-      );
+      subscriptions.push(...tasks.map(startTask => startTask(context)));
     }
   });
   return () => {
     isStopped = true;
-    combineSubscriptions(subscriptions)();
+    combineSubscriptions(subscriptions.splice(0))();
   };
+}
+
+/** Loads the cache, then signs in and syncs. Returns the function that stops everything. */
+export function startApp(context: AppContext): Unsubscribe {
+  return startAfterHydration(context, [...INTERACTIVE_TASKS, ...SYNC_TASKS]);
+}
+
+/** `startApp` without the tasks that need a screen or that only a running app may register. */
+export function startHeadlessApp(context: AppContext): Unsubscribe {
+  return startAfterHydration(context, SYNC_TASKS);
 }

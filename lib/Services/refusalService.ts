@@ -2,6 +2,7 @@
 import type {ApiError, FailureReason} from '../Apis/apiError';
 import {removeOperations, updateOperations} from '../Domain/counterRecord';
 import type {PendingOp} from '../Domain/pendingOp';
+import {formatNumber} from '../Helpers/numberHelper';
 import type {AppContext} from './appContext';
 import {dismissToast, showDialog, showToast} from './overlayService';
 
@@ -59,9 +60,9 @@ function askToOverwrite(
   op: PendingOp,
   serverValue: number,
 ): Promise<boolean> {
-  const {languageTag} = context.stores.system.getState().locale;
+  const {locale} = context.stores.system.getState();
   const name = context.stores.counters.getRecord(counterId)?.counter.name;
-  const current = formatNumber(serverValue, {languageTag});
+  const current = formatNumber(serverValue, locale);
   dismissToast(context);
   return showDialog(context, {
     icon: 'conflict',
@@ -69,14 +70,10 @@ function askToOverwrite(
     message: `Someone changed “${name}” before your change arrived.`,
     confirmLabel:
       op.kind === 'set'
-        ? `Set to ${formatNumber(op.value, {languageTag})}`
+        ? `Set to ${formatNumber(op.value, locale)}`
         : 'Reset anyway',
     cancelLabel: `Keep ${current}`,
   });
-}
-
-function formatNumber(value: number, {languageTag}: {languageTag: string}) {
-  return new Intl.NumberFormat(languageTag).format(value);
 }
 
 /** Resends a set or reset when the server has the value that the user saw, and asks otherwise. */

@@ -3,7 +3,7 @@ import {createStore} from 'zustand/vanilla';
 export interface TriggerRecord {
   /** Trigger instant on the phone's clock. */
   at: number;
-  /** Hash of the content, to skip rescheduling an unchanged trigger. */
+  /** Time and text, to skip rescheduling an unchanged trigger. */
   signature: string;
 }
 
