@@ -8,7 +8,8 @@ export type FailureReason =
   | 'unreachable'
   /** Firebase Auth limited sign-ups from this IP address. */
   | 'sign_up_limit_exceeded'
-  | 'sign_in_refused';
+  | 'sign_in_refused'
+  | 'keychain_unavailable';
 
 export class ApiError extends Error {
   constructor(

@@ -13,6 +13,8 @@ const FAILURE_MESSAGES: Record<FailureReason, string> = {
   sign_in_refused: "Can't start, try again",
   sign_up_limit_exceeded:
     'Too many people have just joined from this network. Switch to mobile data and try again.',
+  keychain_unavailable:
+    "Can't use this phone's secure storage. Unlock it and try again.",
   session_revoked: 'This phone was signed out.',
   invalid_recovery_code: "That code doesn't match. It may have been replaced.",
   secret_in_use: "Couldn't create a code. Try again.",

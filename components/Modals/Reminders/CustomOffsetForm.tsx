@@ -48,7 +48,7 @@ export function CustomOffsetForm({onAdd, onCancel}: Props) {
         onChangeText={setText}
         onSubmitEditing={submitOffset}
       />
-      <SegmentedControl
+      <SegmentedControl<OffsetUnit>
         label="Unit"
         options={UNIT_OPTIONS}
         value={unit}
