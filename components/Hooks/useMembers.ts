@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import type {Membership} from '../../lib/Domain/documents';
-import {watchMembers} from '../../lib/Services/memberListService';
+import {watchMembers} from '../../lib/Services/memberService';
 import {useIsSignedIn} from './storeHooks';
 import {useAppContext} from './useAppContext';
 

@@ -1,0 +1,57 @@
+import type {CounterType} from '../Domain/counter';
+import type {InviteRole, Membership, Role} from '../Domain/documents';
+
+export const ROLE_LABELS: Record<Role, string> = {
+  owner: 'Owner',
+  editor: 'Editor',
+  viewer: 'Viewer',
+};
+
+const ROLE_ABILITIES: Record<CounterType, Record<InviteRole, string>> = {
+  up_down: {
+    editor: 'count up and down, set and reset',
+    viewer: 'watch the count, but not change it',
+  },
+  countdown: {
+    editor: 'follow this countdown; only the owner moves the date',
+    viewer: 'follow this countdown',
+  },
+  days_since: {
+    editor: 'follow this streak and reset it',
+    viewer: 'follow this streak, but not reset it',
+  },
+};
+
+/** Completes the sentence "Editors can …" or "You'll be able to …". */
+export function describeRoleAbility(
+  counterType: CounterType,
+  role: InviteRole,
+): string {
+  return ROLE_ABILITIES[counterType][role];
+}
+
+const TAG_LENGTH = 4;
+
+/**
+ * Returns a tag such as `#K3VF` for each member whose name another member
+ * shares, by device ID. A member has the same tag on every phone and counter.
+ */
+export function getNameTags(
+  members: Pick<Membership, 'deviceId' | 'displayName'>[],
+): Map<string, string> {
+  const nameCounts = new Map<string, number>();
+  for (const {displayName} of members) {
+    const name = displayName.toLowerCase();
+    nameCounts.set(name, (nameCounts.get(name) ?? 0) + 1);
+  }
+  return new Map(
+    members
+      .filter(
+        ({displayName}) => nameCounts.get(displayName.toLowerCase()) !== 1,
+      )
+      .map(({deviceId}) => [
+        deviceId,
+        `#${deviceId.slice(0, TAG_LENGTH).toUpperCase()}`,
+      ]),
+  );
+}
