@@ -1,3 +1,71 @@
-export function ToastHost() {
-  return null;
+import {useEffect} from 'react';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {SECOND_MS} from '../../lib/Domain/durations';
+import {dismissToast} from '../../lib/Services/overlayService';
+import type {Toast} from '../../lib/Stores/overlayStore';
+import {SCREEN_MARGIN} from '../../styles';
+import {useAppContext} from '../Hooks/useAppContext';
+import {ToastView} from './ToastView';
+
+/** Clears the tab bar and a screen's pinned button. */
+const BOTTOM_OFFSET = 76;
+const READING_MS_PER_CHARACTER = 50;
+
+function getDisplayDurationMs({message, action}: Toast): number {
+  return (
+    (action ? 8 : 3) * SECOND_MS + message.length * READING_MS_PER_CHARACTER
+  );
 }
+
+export function ToastHost() {
+  const context = useAppContext();
+  const toast = useStore(context.stores.overlays, state => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => dismissToast(context),
+      getDisplayDurationMs(toast),
+    );
+    return () => clearTimeout(timer);
+  }, [context, toast]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <View
+        style={[styles.slot, {marginBottom: insets.bottom + BOTTOM_OFFSET}]}>
+        {toast && (
+          <ToastView
+            key={toast.message}
+            toast={toast}
+            onDismiss={() => dismissToast(context)}
+          />
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  slot: {
+    alignItems: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+    pointerEvents: 'box-none',
+  },
+});

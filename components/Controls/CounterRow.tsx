@@ -13,26 +13,27 @@ import {COUNTER_ICONS} from './counterIcons';
 import {IconTile} from './IconTile';
 import {RowPressable} from './RowPressable';
 
-interface Props extends Pick<
+export interface CounterRowHandlers extends Pick<
   AccessibilityProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
+  onPress(): void;
+  onLongPress?(): void;
+}
+
+interface Props extends CounterRowHandlers {
   counter: Pick<CounterAppearance, 'name' | 'colour' | 'icon'>;
   subtitle: string;
-  hasError?: boolean;
   figure?: RowFigure;
-  /** Buttons beside the row's own touch area. */
+  /** Drawn in place of `figure`, outside the row's own touch area. */
   controls?: ReactNode;
   /** Places `controls` below the name, for values too long to fit beside it. */
   isStacked?: boolean;
-  onPress(): void;
-  onLongPress?(): void;
 }
 
 export function CounterRow({
   counter,
   subtitle,
-  hasError,
   figure,
   controls,
   isStacked,
@@ -57,14 +58,11 @@ export function CounterRow({
           <AppText variant="bodyStrong" numberOfLines={2}>
             {counter.name}
           </AppText>
-          <AppText
-            variant={hasError ? 'captionStrong' : 'caption'}
-            tone={hasError ? 'danger' : 'secondary'}
-            numberOfLines={2}>
+          <AppText variant="caption" tone="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         </View>
-        {figure && (
+        {figure && !controls && (
           <View style={styles.figure}>
             <AppText
               variant={figure.isMuted ? 'label' : 'value'}

@@ -1,5 +1,5 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -8,12 +8,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   createThemedStyles,
@@ -23,6 +18,7 @@ import {
 } from '../../styles';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useEntranceProgress} from './useEntranceProgress';
 
 export interface SheetPanelProps {
   /** Also names the sheet for screen readers. */
@@ -50,15 +46,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(
-      withTiming(1, {
-        duration: ENTER_DURATION_MS,
-        easing: Easing.out(Easing.cubic),
-      }),
-    );
-  }, [progress]);
+  const progress = useEntranceProgress(ENTER_DURATION_MS);
   const backdropStyle = useAnimatedStyle(() => ({opacity: progress.value}));
   const panelStyle = useAnimatedStyle(() => ({
     transform: [{translateY: (1 - progress.value) * windowHeight * 0.6}],

@@ -1,3 +1,108 @@
-export function GroupsModal() {
-  return null;
+import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import type {Group} from '../../../lib/Domain/documents';
+import {deleteGroup} from '../../../lib/Services/groupService';
+import type {ScreenProps} from '../../../types/navigation';
+import {
+  Button,
+  EmptyState,
+  MenuSheet,
+  ModalScreen,
+  Notice,
+  Section,
+} from '../../Controls';
+import {useCounterEntries, useIsOffline} from '../../Hooks/storeHooks';
+import {useAppContext} from '../../Hooks/useAppContext';
+import {GroupNameSheet} from './GroupNameSheet';
+import {GroupRow} from './GroupRow';
+import {useGroups} from './useGroups';
+
+type Props = ScreenProps<'Groups'>;
+
+export function GroupsModal({navigation}: Props) {
+  const context = useAppContext();
+  const groups = useGroups();
+  const entries = useCounterEntries();
+  const isOffline = useIsOffline();
+  const [menuGroup, setMenuGroup] = useState<Group | null>(null);
+  const [nameSheet, setNameSheet] = useState<{group?: Group} | null>(null);
+
+  return (
+    <ModalScreen
+      title="Groups"
+      rightAction={{label: 'Done', onPress: navigation.goBack}}
+      footer={
+        <Button
+          label="New group"
+          icon={faPlus}
+          onPress={() => setNameSheet({})}
+        />
+      }>
+      {isOffline && (
+        <Notice
+          tone="warning"
+          message="You're offline. Connect to change your groups."
+        />
+      )}
+      {groups.length === 0 ? (
+        <EmptyState
+          icon={faFolderOpen}
+          title="No groups yet"
+          message="Sort your counters by project, event or category. Only you see your groups."
+          style={styles.empty}
+        />
+      ) : (
+        <Section footnote="Only you see your groups. To move a counter, touch and hold it in Counters.">
+          {groups.map((group, index) => (
+            <GroupRow
+              key={group.id}
+              group={group}
+              index={index}
+              groupCount={groups.length}
+              counterCount={
+                entries.filter(
+                  ({membership}) => membership.groupId === group.id,
+                ).length
+              }
+              onOpenMenu={() => setMenuGroup(group)}
+            />
+          ))}
+        </Section>
+      )}
+      {menuGroup && (
+        <MenuSheet
+          isVisible
+          title={menuGroup.name}
+          onClose={() => setMenuGroup(null)}
+          items={[
+            {
+              label: 'Rename',
+              icon: faPen,
+              onPress: () => setNameSheet({group: menuGroup}),
+            },
+            {
+              label: 'Delete',
+              icon: faTrash,
+              isDestructive: true,
+              onPress: () => deleteGroup(context, menuGroup),
+            },
+          ]}
+        />
+      )}
+      {nameSheet && (
+        <GroupNameSheet
+          group={nameSheet.group}
+          onClose={() => setNameSheet(null)}
+        />
+      )}
+    </ModalScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  empty: {flexGrow: 1},
+});

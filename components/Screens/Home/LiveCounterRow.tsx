@@ -1,0 +1,77 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {describeHomeRow} from '../../../lib/Helpers/homeRowHelper';
+import {
+  discardFailedOperations,
+  retryFailedOperations,
+} from '../../../lib/Services/operationService';
+import {CARD_PADDING} from '../../../styles';
+import {CounterRow, Notice, type CounterRowHandlers} from '../../Controls';
+import {useCounterView, useIsOffline, useLocale} from '../../Hooks/storeHooks';
+import {useAppContext} from '../../Hooks/useAppContext';
+import {useCountdownNow} from '../../Hooks/useNow';
+import {getStepperLayout, RowStepper} from './RowStepper';
+
+interface Props extends CounterRowHandlers {
+  counterId: string;
+}
+
+export function LiveCounterRow({counterId, ...handlers}: Props) {
+  const context = useAppContext();
+  const view = useCounterView(counterId);
+  const locale = useLocale();
+  const isOffline = useIsOffline();
+  const windowSize = useWindowDimensions();
+  const nowMs = useCountdownNow(
+    view?.counter.type === 'countdown' ? view.counter : null,
+  );
+  if (!view) {
+    return null;
+  }
+  const {counter} = view;
+  const {figure, subtitle} = describeHomeRow(view, isOffline, nowMs, locale);
+  const layout = getStepperLayout(figure.text, windowSize);
+  const isTally = counter.type === 'up_down';
+  return (
+    <View>
+      <CounterRow
+        {...handlers}
+        counter={counter}
+        subtitle={subtitle}
+        figure={figure}
+        isStacked={isTally && layout.isStacked}
+        controls={
+          isTally && (
+            <RowStepper
+              counter={counter}
+              text={figure.text}
+              layout={layout}
+              isDisabled={view.membership.role === 'viewer'}
+              remoteChangeCount={view.remoteChangeCount}
+            />
+          )
+        }
+      />
+      {view.failedCount > 0 && (
+        <Notice
+          tone="danger"
+          message="Change not saved"
+          actions={[
+            {
+              label: 'Retry',
+              onPress: () => retryFailedOperations(context, counterId),
+            },
+            {
+              label: 'Discard',
+              onPress: () => discardFailedOperations(context, counterId),
+            },
+          ]}
+          style={styles.failure}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: {marginHorizontal: CARD_PADDING, marginBottom: CARD_PADDING},
+});
