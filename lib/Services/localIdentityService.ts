@@ -62,6 +62,11 @@ export async function adoptDevice(
 }
 
 export function storeDevice({stores}: AppContext, device: Device): void {
+  const previous = stores.account.getState().device;
+  if (previous && previous.secretHash !== device.secretHash) {
+    // The code that the user saved no longer works.
+    stores.preferences.setState({isRecoveryCardDismissed: false});
+  }
   stores.account.setState({device});
   stores.identity.setState({displayName: device.displayName});
 }

@@ -1,12 +1,19 @@
 /** Uses a recovery code on this phone, and replaces this identity's code. */
 import {ApiError} from '../Apis/apiError';
+import type {Device} from '../Domain/documents';
 import {createRecoveryCode} from '../Domain/recoveryCode';
 import {hashSecret} from '../Domain/secrets';
 import {requestSignIn, requireSession} from './actionService';
 import type {AppContext} from './appContext';
+import {confirmSwitch} from './identitySwitchService';
 import {appendCode} from './keychainService';
 import {adoptDevice, enqueueIdentityTask} from './localIdentityService';
-import {fetchRestoreToken, signInAsDevice} from './signInService';
+import {showToast} from './overlayService';
+import {
+  fetchRestoreToken,
+  findExistingDevice,
+  signInAsDevice,
+} from './signInService';
 
 export function dismissRecoveryCard({stores}: AppContext): void {
   stores.preferences.setState({isRecoveryCardDismissed: true});
@@ -27,20 +34,16 @@ function changeIdentity(
   });
 }
 
-/**
- * Signs in as the identity of `code`. `confirmSwitch` runs once the server has
- * accepted the code and before anything changes. Resolves to whether it agreed.
- */
+/** Signs in as the identity of `code`. Resolves to false if the user keeps the current one. */
 export async function restoreIdentity(
   context: AppContext,
   code: string,
-  confirmSwitch: () => Promise<boolean>,
 ): Promise<boolean> {
   const customToken = await fetchRestoreToken(context, code);
   if (!customToken) {
     throw new ApiError('invalid_recovery_code', 'code matches no device');
   }
-  if (!(await confirmSwitch())) {
+  if (!(await confirmSwitch(context))) {
     return false;
   }
   await changeIdentity(context, async () => {
@@ -50,7 +53,33 @@ export async function restoreIdentity(
     await adoptDevice(context, await signInAsDevice(context, customToken));
     dismissRecoveryCard(context);
   });
+  const {displayName} = context.stores.identity.getState();
+  showToast(context, {
+    message: `Welcome back, ${displayName}`,
+    tone: 'success',
+  });
   return true;
+}
+
+async function activateCode(
+  context: AppContext,
+  code: string,
+): Promise<Device> {
+  const secretHash = hashSecret(code);
+  try {
+    const {customToken} = await context.services.callFunction(
+      'replaceRecoveryCode',
+      {secretHash},
+    );
+    return await signInAsDevice(context, customToken);
+  } catch (error) {
+    // A lost response follows a replacement that did happen.
+    const device = await findExistingDevice(context).catch(() => null);
+    if (device?.secretHash !== secretHash) {
+      throw error;
+    }
+    return device;
+  }
 }
 
 /** Signs out every other phone, revokes the API keys, and keeps this phone signed in. */
@@ -59,10 +88,6 @@ export async function replaceRecoveryCode(context: AppContext): Promise<void> {
   await changeIdentity(context, async () => {
     const code = createRecoveryCode();
     await appendCode(context, code);
-    const {customToken} = await context.services.callFunction(
-      'replaceRecoveryCode',
-      {secretHash: hashSecret(code)},
-    );
-    await adoptDevice(context, await signInAsDevice(context, customToken));
+    await adoptDevice(context, await activateCode(context, code));
   });
 }

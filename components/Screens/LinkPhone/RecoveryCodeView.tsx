@@ -1,0 +1,56 @@
+import {faCopy} from '@fortawesome/free-solid-svg-icons/faCopy';
+import {Platform, StyleSheet, View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {formatRecoveryCode} from '../../../lib/Domain/recoveryCode';
+import {showToast} from '../../../lib/Services/overlayService';
+import {dismissRecoveryCard} from '../../../lib/Services/recoveryService';
+import {AppText, Button, Card} from '../../Controls';
+import {useAppContext} from '../../Hooks/useAppContext';
+
+interface Props {
+  code: string;
+}
+
+export function RecoveryCodeView({code}: Props) {
+  const context = useAppContext();
+  const formattedCode = formatRecoveryCode(code);
+
+  function copyCode() {
+    context.services.clipboard.setText(formattedCode);
+    dismissRecoveryCard(context);
+    showToast(context, {message: 'Code copied', tone: 'success'});
+  }
+
+  return (
+    <Card isPadded>
+      <AppText role="heading" variant="overline" tone="secondary" isCentered>
+        Your recovery code
+      </AppText>
+      <View style={styles.qrCode}>
+        <QRCode value={formattedCode} size={176} quietZone={16} />
+      </View>
+      <AppText
+        variant="heading"
+        isCentered
+        selectable
+        aria-label={[...formattedCode].join(' ')}
+        style={styles.code}>
+        {formattedCode.replace(/^(.{14})-/, '$1\n')}
+      </AppText>
+      <Button
+        label="Copy code"
+        variant="tinted"
+        icon={faCopy}
+        onPress={copyCode}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  qrCode: {alignSelf: 'center'},
+  code: {
+    fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
+    letterSpacing: 0.5,
+  },
+});
