@@ -15,6 +15,8 @@ import {
   type Reminder,
 } from '../../../lib/Domain/documents';
 import type {
+  Purchase,
+  RateLimit,
   SecretHashOwner,
   StoredCounter,
   StoredDevice,
@@ -35,9 +37,8 @@ export function getCollections(firestore: Firestore) {
     reminders: getCollection<Reminder>('reminders'),
     pushMessages: getCollection<PushMessage>('pushMessages'),
     apiKeys: getCollection<ApiKey>('apiKeys'),
-    // Only the fields that erasure and purges use.
-    purchases: getCollection<{deviceId: string | null}>('purchases'),
-    rateLimits: getCollection<{expiresAt: number}>('rateLimits'),
+    purchases: getCollection<Purchase>('purchases'),
+    rateLimits: getCollection<RateLimit>('rateLimits'),
   };
 }
 

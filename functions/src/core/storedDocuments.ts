@@ -4,6 +4,24 @@ import type {Device, PushContent} from '../../../lib/Domain/documents';
 
 export interface StoredDevice extends Device {
   formatVersion: number;
+  /** Absent until the first key. Changes with each new key, so that concurrent transactions on the keys conflict. */
+  createdApiKeyCount?: number;
+}
+
+/** `purchases/{store}_{SHA-256 of the store's purchase ID}` */
+export interface Purchase {
+  store: 'apple' | 'google';
+  deviceId: string | null;
+  revokedAt: number | null;
+  /** The store's time of the newest refund or refund reversal. */
+  statusChangedAt: number;
+  createdAt: number;
+}
+
+/** `rateLimits/{keyId}` */
+export interface RateLimit {
+  requestTimes: number[];
+  expiresAt: number;
 }
 
 /** `secretHashes/{secretHash}`: makes each recovery code belong to one device. */
