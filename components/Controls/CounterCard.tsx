@@ -7,7 +7,7 @@ import type {LocaleSettings} from '../../lib/Platform/system';
 import {GRADIENT_COLOURS, RADII} from '../../styles';
 import {AppText} from './AppText';
 import {AvatarStack, type AvatarMember} from './AvatarStack';
-import {COUNTER_ICONS} from './counterIcons';
+import {COUNTER_ICONS} from '../../styles/counterIcons';
 import {FittedValue} from './FittedValue';
 import {GradientSurface} from './GradientSurface';
 import {Icon} from './Icon';

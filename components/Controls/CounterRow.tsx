@@ -9,7 +9,7 @@ import {
   useAccentColours,
 } from '../../styles';
 import {AppText} from './AppText';
-import {COUNTER_ICONS} from './counterIcons';
+import {COUNTER_ICONS} from '../../styles/counterIcons';
 import {IconTile} from './IconTile';
 import {RowPressable} from './RowPressable';
 

@@ -8,7 +8,7 @@ export * from './CardSegment';
 export * from './Chip';
 export * from './Confetti';
 export * from './CounterCard';
-export * from './counterIcons';
+export * from '../../styles/counterIcons';
 export * from './CounterRow';
 export * from './EmptyState';
 export * from './FeatureRow';

@@ -1,3 +1,4 @@
+import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {faBaby} from '@fortawesome/free-solid-svg-icons/faBaby';
 import {faBanSmoking} from '@fortawesome/free-solid-svg-icons/faBanSmoking';
 import {faBicycle} from '@fortawesome/free-solid-svg-icons/faBicycle';
@@ -38,8 +39,7 @@ import {faTrophy} from '@fortawesome/free-solid-svg-icons/faTrophy';
 import {faUmbrellaBeach} from '@fortawesome/free-solid-svg-icons/faUmbrellaBeach';
 import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
 import {faUtensils} from '@fortawesome/free-solid-svg-icons/faUtensils';
-import type {IconName} from '../../lib/Domain/appearance';
-import type {IconDefinition} from './Icon';
+import type {IconName} from '../lib/Domain/appearance';
 
 export const COUNTER_ICONS: Record<IconName, IconDefinition> = {
   'plus-minus': faPlusMinus,
