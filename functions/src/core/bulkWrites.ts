@@ -31,18 +31,21 @@ export async function drainQuery<Data>(
     snapshot: QueryDocumentSnapshot<Data>,
   ) => void,
 ): Promise<boolean> {
+  let pageQuery = query.limit(PAGE_SIZE);
   while (!deadline.hasPassed()) {
-    const matchCount = await runOptimisticTransaction(
+    const page = await runOptimisticTransaction(
       query.firestore,
       async transaction => {
-        const page = await transaction.runQuery(query.limit(PAGE_SIZE));
-        page.forEach(snapshot => write(transaction, snapshot));
-        return page.length;
+        const snapshots = await transaction.runQuery(pageQuery);
+        snapshots.forEach(snapshot => write(transaction, snapshot));
+        return snapshots;
       },
     );
-    if (matchCount < PAGE_SIZE) {
+    if (page.length < PAGE_SIZE) {
       return true;
     }
+    // Without a cursor, Firestore scans the index entries of earlier pages again.
+    pageQuery = pageQuery.startAfter(page.at(-1));
   }
   return false;
 }
