@@ -1,4 +1,5 @@
 /** Writes a countdown as an iCalendar file (RFC 5545). */
+import {utf8ToBytes} from '@noble/hashes/utils.js';
 import {getDatePart, getOffsetMinutes} from './calendarDate';
 import {
   findOccurrenceAfter,
@@ -29,11 +30,10 @@ function escapeText(text: string): string {
 
 /** Never splits a code point. */
 function foldLine(line: string): string {
-  const encoder = new TextEncoder();
   let folded = '';
   let lineBytes = 0;
   for (const character of line) {
-    const characterBytes = encoder.encode(character).length;
+    const characterBytes = utf8ToBytes(character).length;
     if (lineBytes + characterBytes > MAX_LINE_BYTES) {
       folded += '\r\n ';
       lineBytes = 1;

@@ -1,7 +1,24 @@
+import {useEffect} from 'react';
 import type {ScreenProps} from '../../../types/navigation';
+import {useCounterEntry} from '../../Hooks/storeHooks';
+import {useKeepAwake} from '../../Hooks/useKeepAwake';
+import {FullScreenCountdown} from './FullScreenCountdown';
 
 type Props = ScreenProps<'FullScreenCountdown'>;
 
-export function FullScreenCountdownModal(_props: Props) {
-  return null;
+/** Closes when the countdown is removed or converted; the Counter screen below shows which. */
+export function FullScreenCountdownModal({navigation, route}: Props) {
+  const counter = useCounterEntry(route.params.counterId)?.counter;
+  const isCountdown = counter?.type === 'countdown';
+  useKeepAwake();
+
+  useEffect(() => {
+    if (!isCountdown) {
+      navigation.goBack();
+    }
+  }, [isCountdown, navigation]);
+
+  return isCountdown ? (
+    <FullScreenCountdown counter={counter} onClose={navigation.goBack} />
+  ) : null;
 }
