@@ -23,7 +23,10 @@ export function RestoreIdentityModal({navigation}: Props) {
   const [isScanning, setIsScanning] = useState(false);
   const form = useRestoreForm(() => {
     // From first launch, the navigator replaces this screen by itself.
-    if (navigation.getState().routes[0]?.name === 'Tabs') {
+    if (
+      navigation.isFocused() &&
+      navigation.getState().routes[0]?.name === 'Tabs'
+    ) {
       navigation.popTo('Tabs', {screen: 'Counters'});
     }
   });

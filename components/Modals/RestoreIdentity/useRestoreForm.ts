@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {getFailureReason} from '../../../lib/Apis/apiError';
 import {
   formatRecoveryCode,
@@ -18,24 +18,19 @@ export function useRestoreForm(onRestored: () => void) {
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isRestoring, runTask] = useBusyTask();
-  // The camera reports a code several times before the next render.
-  const isSubmitting = useRef(false);
 
   async function restoreWithCode(code: string) {
-    isSubmitting.current = true;
     try {
       if (await runTask(() => restoreIdentity(context, code))) {
         onRestored();
       }
     } catch (failure) {
       setError(getFailureMessage(getFailureReason(failure)));
-    } finally {
-      isSubmitting.current = false;
     }
   }
 
   function submitText(submittedText: string) {
-    if (isSubmitting.current) {
+    if (isRestoring) {
       return;
     }
     const code = parseRecoveryCode(submittedText);

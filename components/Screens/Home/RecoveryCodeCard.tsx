@@ -4,15 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {dismissRecoveryCard} from '../../../lib/Services/recoveryService';
 import {Button, Card, FeatureRow} from '../../Controls';
-import {useIsPro} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 
-/** Suggests saving the recovery code, once there is a counter or a purchase to lose. */
+/** Suggests saving the recovery code, once there is a counter to lose. */
 export function RecoveryCodeCard() {
   const context = useAppContext();
   const navigation = useNavigation();
   const {counters, preferences} = context.stores;
-  const isPro = useIsPro();
   const hasCounters = useStore(
     counters.list,
     state => state.entries.length > 0,
@@ -22,7 +20,7 @@ export function RecoveryCodeCard() {
     state => state.isRecoveryCardDismissed,
   );
 
-  if (isDismissed || !(hasCounters || isPro)) {
+  if (isDismissed || !hasCounters) {
     return null;
   }
   return (

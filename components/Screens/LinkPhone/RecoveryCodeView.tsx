@@ -4,6 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 import {formatRecoveryCode} from '../../../lib/Domain/recoveryCode';
 import {showToast} from '../../../lib/Services/overlayService';
 import {dismissRecoveryCard} from '../../../lib/Services/recoveryService';
+import {RADII} from '../../../styles';
 import {AppText, Button, Card} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 
@@ -26,15 +27,14 @@ export function RecoveryCodeView({code}: Props) {
       <AppText role="heading" variant="overline" tone="secondary" isCentered>
         Your recovery code
       </AppText>
-      <View style={styles.qrCode}>
+      <View
+        accessible
+        role="img"
+        aria-label="Recovery code as a QR code"
+        style={styles.qrCode}>
         <QRCode value={formattedCode} size={176} quietZone={16} />
       </View>
-      <AppText
-        variant="heading"
-        isCentered
-        selectable
-        aria-label={[...formattedCode].join(' ')}
-        style={styles.code}>
+      <AppText variant="heading" isCentered selectable style={styles.code}>
         {formattedCode.replace(/^(.{14})-/, '$1\n')}
       </AppText>
       <Button
@@ -48,7 +48,7 @@ export function RecoveryCodeView({code}: Props) {
 }
 
 const styles = StyleSheet.create({
-  qrCode: {alignSelf: 'center'},
+  qrCode: {alignSelf: 'center', overflow: 'hidden', borderRadius: RADII.field},
   code: {
     fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
     letterSpacing: 0.5,

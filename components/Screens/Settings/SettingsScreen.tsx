@@ -7,10 +7,8 @@ import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {faRightToBracket} from '@fortawesome/free-solid-svg-icons/faRightToBracket';
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import {useNavigation} from '@react-navigation/native';
-import {
-  openPolicy,
-  openSupportMail,
-} from '../../../lib/Services/helpLinkService';
+import {composeMail} from '../../../lib/Services/mailService';
+import {openPolicy} from '../../../lib/Services/policyService';
 import {ListRow, Section, TabScreen} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {DeleteDataRow} from '../YourData/DeleteDataRow';
@@ -21,6 +19,7 @@ import {ProfileCard} from './ProfileCard';
 export function SettingsScreen() {
   const context = useAppContext();
   const navigation = useNavigation();
+  const {supportEmail} = context.services.config;
   return (
     <TabScreen title="Settings">
       <ProfileCard />
@@ -70,8 +69,13 @@ export function SettingsScreen() {
         <ListRow
           icon={faEnvelope}
           label="Contact support"
-          subtitle={context.services.config.supportEmail}
-          onPress={() => openSupportMail(context)}
+          subtitle={supportEmail}
+          onPress={() =>
+            composeMail(context, {
+              recipient: supportEmail,
+              subject: 'Countalong',
+            })
+          }
         />
       </Section>
     </TabScreen>

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {openPolicy} from '../../../lib/Services/helpLinkService';
+import {openPolicy} from '../../../lib/Services/policyService';
 import {AppText, Button} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 

@@ -4,11 +4,14 @@ import {faFolder} from '@fortawesome/free-solid-svg-icons/faFolder';
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import {faLayerGroup} from '@fortawesome/free-solid-svg-icons/faLayerGroup';
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
+import {useCallback} from 'react';
 import {getFailureMessage} from '../../../lib/Helpers/failureHelper';
 import {formatNumber} from '../../../lib/Helpers/numberHelper';
+import {callServer} from '../../../lib/Services/actionService';
 import {ListRow, LoadingState, Notice, Section} from '../../Controls';
 import {useLocale} from '../../Hooks/storeHooks';
-import {useDataSummary} from './useDataSummary';
+import {useAppContext} from '../../Hooks/useAppContext';
+import {useServerQuery} from '../../Hooks/useServerQuery';
 
 const ROWS = [
   {field: 'ownedCounterCount', label: 'Counters', icon: faLayerGroup},
@@ -21,7 +24,10 @@ const ROWS = [
 
 export function DataSummarySection() {
   const locale = useLocale();
-  const {result, retryLoad} = useDataSummary();
+  const context = useAppContext();
+  const {result, reloadValue} = useServerQuery(
+    useCallback(() => callServer(context, 'getDataSummary', {}), [context]),
+  );
 
   if (result?.isOk === false) {
     return (
@@ -29,7 +35,7 @@ export function DataSummarySection() {
         tone="warning"
         title="Can't show what you made"
         message={getFailureMessage(result.reason)}
-        actions={[{label: 'Try again', onPress: retryLoad}]}
+        actions={[{label: 'Try again', onPress: reloadValue}]}
       />
     );
   }
