@@ -110,9 +110,11 @@ export function signNotification(
   signer: Signer,
   notificationType: string,
   signedTransactionInfo?: string,
+  signedDate = Date.now(),
 ) {
   return signPayload(signer, {
     notificationType,
+    signedDate,
     data: {bundleId: 'com.countalong.app', signedTransactionInfo},
   });
 }

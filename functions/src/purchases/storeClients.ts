@@ -38,3 +38,8 @@ export interface StoreClients {
   apple: AppStoreClient;
   google: PlayStoreClient;
 }
+
+export interface PurchaseDependencies {
+  /** Loads the store libraries on first use, which keeps them out of every other function's cold start. */
+  loadStoreClients(): Promise<StoreClients>;
+}
