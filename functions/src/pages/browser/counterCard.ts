@@ -1,5 +1,5 @@
 import {createBackgroundLayers} from '../../../../components/Controls/Backgrounds/backgroundLayers';
-import {COUNTER_ICONS} from '../../../../components/Controls/counterIcons';
+import {COUNTER_ICONS} from '../../../../styles/counterIcons';
 import type {BackgroundName} from '../../../../lib/Domain/appearance';
 import type {InvitePreview} from '../../../../lib/Domain/callables';
 import {getCountdownStatus} from '../../../../lib/Domain/countdown';

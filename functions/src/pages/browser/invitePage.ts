@@ -1,5 +1,6 @@
 /** Entry point of the invite page. The token leaves the browser only in a POST body. */
 import {parseInviteLink} from '../../../../lib/Domain/inviteLink';
+import {describeRoleAbility} from '../../../../lib/Helpers/memberHelper';
 import {formatCount} from '../../../../lib/Helpers/numberHelper';
 import {capitalizeText, getInitial} from '../../../../lib/Helpers/textHelper';
 import type {LocaleSettings} from '../../../../lib/Platform/system';
@@ -61,7 +62,10 @@ function renderInvite(token: string, preview: InvitePagePreview): void {
 
   setText('owner-initial', getInitial(ownerName));
   setText('owner-name', ownerName);
-  setText('role-description', 'Count along, with no account needed.');
+  setText(
+    'role-description',
+    `You'll be able to ${describeRoleAbility(settings.type, role)}.`,
+  );
   setText('role', capitalizeText(role));
   setText('member-count', formatCount(memberCount, 'person', locale, 'people'));
   setVisible('full-notice', preview.isFull);
