@@ -6,7 +6,10 @@ const TOKEN_LENGTH = 22;
 const TOKEN_SOURCE = `[\\w-]{${TOKEN_LENGTH}}`;
 
 export const INVITE_TOKEN_PATTERN = new RegExp(`^${TOKEN_SOURCE}$`);
-const LINK_PATTERN = new RegExp(`/join/?(?:#|%23)(${TOKEN_SOURCE})(?![\\w-])`);
+// Messengers add a tracking query, or percent-encode the `#`.
+const LINK_PATTERN = new RegExp(
+  `/join/?(?:\\?[^\\s#]{0,2000})?(?:#|%23)(${TOKEN_SOURCE})(?![\\w-])`,
+);
 const BARE_TOKEN_PATTERN = new RegExp(`^[^\\w-]*(${TOKEN_SOURCE})[^\\w-]*$`);
 
 /** Returns a token that ends in a letter or digit, since messengers cut trailing punctuation off links. */

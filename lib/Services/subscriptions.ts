@@ -23,17 +23,18 @@ export function subscribeToSelection<State, Selection>(
 /** Resolves to whether `predicate` held before `timeoutMs` elapsed or `signal` aborted. */
 export function waitForState<State>(
   store: StoreApi<State>,
-  predicate: (state: State) => boolean,
+  predicate: (state: State, previousState: State) => boolean,
   timeoutMs: number,
   signal?: AbortSignal,
 ): Promise<boolean> {
-  if (signal?.aborted || predicate(store.getState())) {
+  if (signal?.aborted || predicate(store.getState(), store.getState())) {
     return Promise.resolve(!signal?.aborted);
   }
   return new Promise(resolve => {
     const timer = setTimeout(cancelWait, timeoutMs);
     const unsubscribe = store.subscribe(
-      state => predicate(state) && endWait(true),
+      (state, previousState) =>
+        predicate(state, previousState) && endWait(true),
     );
     signal?.addEventListener('abort', cancelWait);
 

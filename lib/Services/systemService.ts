@@ -55,10 +55,9 @@ export async function waitBeforeRetry(
   retryIndex: number,
   signal: AbortSignal,
 ): Promise<void> {
-  const before = stores.system.getState();
   await waitForState(
     stores.system,
-    state =>
+    (state, before) =>
       state.isConnected !== before.isConnected ||
       (selectIsOnline(state) && !selectIsOnline(before)) ||
       (state.isForeground && !before.isForeground),
