@@ -28,7 +28,7 @@ export type PurchaseOutcome =
   | 'unverified'
   | FailureReason;
 
-function selectIsPro({device}: AccountState): boolean {
+export function selectIsPro({device}: AccountState): boolean {
   return device?.isPro ?? false;
 }
 
@@ -52,6 +52,8 @@ async function verifyReceipt(
     selectIsPro,
     DEVICE_SNAPSHOT_TIMEOUT_MS,
   );
+  context.services.haptics.playHaptic('success');
+  showToast(context, {message: 'Pro unlocked', tone: 'success'});
   return 'unlocked';
 }
 
@@ -92,11 +94,6 @@ export function restorePro(context: AppContext): Promise<PurchaseOutcome> {
   });
 }
 
-export function announceProUnlock(context: AppContext): void {
-  context.services.haptics.playHaptic('success');
-  showToast(context, {message: 'Pro unlocked. Thank you!', tone: 'success'});
-}
-
 /**
  * Completes a purchase that was pending, or interrupted before verification:
  * now, and on every reconnect and foregrounding.
@@ -114,9 +111,7 @@ export function startPurchaseRecovery(context: AppContext): Unsubscribe {
       return;
     }
     const outcome = await verifyReceipt(context, receipt, false);
-    if (outcome === 'unlocked') {
-      announceProUnlock(context);
-    } else if (FINAL_REFUSALS.includes(outcome)) {
+    if (FINAL_REFUSALS.includes(outcome)) {
       refusedToken = receipt.token;
     }
   }
