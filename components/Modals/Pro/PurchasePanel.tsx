@@ -38,7 +38,7 @@ export function PurchasePanel() {
   return (
     <>
       <PurchaseNotice
-        outcome={hasStoreFailed ? productProblem : outcome}
+        outcome={outcome ?? (hasStoreFailed ? productProblem : null)}
         style={styles.notice}
       />
       {hasStoreFailed ? (
