@@ -55,3 +55,13 @@ export function getNameTags(
       ]),
   );
 }
+
+/** `Sam (you)`, `Sam #K3VF` or `Sam` */
+export function formatMemberName(
+  {deviceId, displayName}: Pick<Membership, 'deviceId' | 'displayName'>,
+  ownDeviceId: string | null,
+  nameTags: Map<string, string>,
+): string {
+  const suffix = deviceId === ownDeviceId ? '(you)' : nameTags.get(deviceId);
+  return suffix ? `${displayName} ${suffix}` : displayName;
+}

@@ -4,8 +4,11 @@ import {faUserPlus} from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import type {Membership} from '../../../../lib/Domain/documents';
-import {getNameTags, ROLE_LABELS} from '../../../../lib/Helpers/memberHelper';
+import {
+  formatMemberName,
+  getNameTags,
+  ROLE_LABELS,
+} from '../../../../lib/Helpers/memberHelper';
 import {useTheme} from '../../../../styles';
 import {
   Avatar,
@@ -58,23 +61,19 @@ export function MemberList({counterId, isInviteRowHidden}: Props) {
   const nameTags = getNameTags(members);
   const menuMember = members.find(({deviceId}) => deviceId === menuDeviceId);
 
-  function formatName({deviceId, displayName}: Membership): string {
-    const suffix = deviceId === ownDeviceId ? '(you)' : nameTags.get(deviceId);
-    return suffix ? `${displayName} ${suffix}` : displayName;
-  }
-
   return (
     <>
       <Card>
         {members.slice(0, visibleCount).map(member => {
           const {deviceId, displayName, role} = member;
+          const name = formatMemberName(member, ownDeviceId, nameTags);
           const hasMenu = deviceId !== ownDeviceId || ownRole !== 'owner';
           return (
             <ListRow
               key={deviceId}
               leading={<Avatar id={deviceId} name={displayName} />}
-              label={formatName(member)}
-              aria-label={`${formatName(member)}, ${ROLE_LABELS[role]}`}
+              label={name}
+              aria-label={`${name}, ${ROLE_LABELS[role]}`}
               onPress={hasMenu ? () => setMenuDeviceId(deviceId) : undefined}
               trailing={
                 <>
@@ -111,7 +110,7 @@ export function MemberList({counterId, isInviteRowHidden}: Props) {
         <MemberMenu
           entry={entry}
           member={menuMember}
-          title={formatName(menuMember)}
+          title={formatMemberName(menuMember, ownDeviceId, nameTags)}
           onClose={() => setMenuDeviceId(null)}
           onLeft={() => navigation.goBack()}
         />
