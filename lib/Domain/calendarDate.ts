@@ -1,16 +1,42 @@
-/** Arithmetic on calendar dates (`2027-06-12`), which have no time zone. */
-import {DateTime, IANAZone} from 'luxon';
+/** Arithmetic on calendar dates (`2027-06-12`), and their conversion to and from instants. */
+import {IANAZone} from 'luxon';
 import {DAY_MS, MINUTE_MS} from './durations';
 
-/** Positive east of Greenwich. */
+const MAX_CACHED_OFFSETS = 20_000;
+
+// Each look-up formats a date through Intl, which crosses into native code on Hermes.
+const midnightOffsetCache = new Map<string, number>();
+
+function getMidnightOffset(utcDayIndex: number, timeZone: string): number {
+  const cacheKey = `${timeZone} ${utcDayIndex}`;
+  let offset = midnightOffsetCache.get(cacheKey);
+  if (offset === undefined) {
+    if (midnightOffsetCache.size >= MAX_CACHED_OFFSETS) {
+      midnightOffsetCache.clear();
+    }
+    offset = IANAZone.create(timeZone).offset(utcDayIndex * DAY_MS);
+    midnightOffsetCache.set(cacheKey, offset);
+  }
+  return offset;
+}
+
+/** Positive east of Greenwich. No zone changes its offset twice in one day. */
 export function getOffsetMinutes(instantMs: number, timeZone: string): number {
-  return IANAZone.create(timeZone).offset(instantMs);
+  const utcDayIndex = Math.floor(instantMs / DAY_MS);
+  const offset = getMidnightOffset(utcDayIndex, timeZone);
+  return offset === getMidnightOffset(utcDayIndex + 1, timeZone)
+    ? offset
+    : IANAZone.create(timeZone).offset(instantMs);
+}
+
+function getOffsetMs(instantMs: number, timeZone: string): number {
+  return Math.round(getOffsetMinutes(instantMs, timeZone) * MINUTE_MS);
 }
 
 /** Returns the wall-clock time in `timeZone` at an instant: `2027-06-12T15:00`. */
 export function getLocalDateTime(instantMs: number, timeZone: string): string {
-  const offsetMs = getOffsetMinutes(instantMs, timeZone) * MINUTE_MS;
-  return new Date(instantMs + offsetMs).toISOString().slice(0, 16);
+  const wallClockMs = instantMs + getOffsetMs(instantMs, timeZone);
+  return new Date(wallClockMs).toISOString().slice(0, 16);
 }
 
 export function getDatePart(localDateTime: string): string {
@@ -27,14 +53,18 @@ export function getLocalDate(instantMs: number, timeZone: string): string {
 
 /**
  * Returns the instant of a wall-clock time. A time inside a daylight-saving gap
- * moves forward by the gap, and an ambiguous time takes the earlier instant.
- * Luxon alone resolves ambiguous times by the zone's offset at the current date.
+ * moves forward by the gap, and an ambiguous time takes the earlier instant:
+ * both read the time with the offset from before the change.
  */
 export function getInstant(localDateTime: string, timeZone: string): number {
-  const candidates = DateTime.fromISO(localDateTime, {zone: timeZone})
-    .getPossibleOffsets()
-    .map(candidate => candidate.toMillis());
-  return Math.min(...candidates);
+  const wallClockMs = Date.parse(`${localDateTime}:00Z`);
+  const offsetBeforeMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const offsetAfterMs = getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const offsetMs = [offsetBeforeMs, offsetAfterMs].find(
+    candidateMs =>
+      getOffsetMs(wallClockMs - candidateMs, timeZone) === candidateMs,
+  );
+  return wallClockMs - (offsetMs ?? offsetBeforeMs);
 }
 
 export function getStartOfDay(date: string, timeZone: string): number {
@@ -53,8 +83,16 @@ export interface DateOffset {
   years?: number;
 }
 
-/** A day that the resulting month lacks becomes that month's last day. */
-export function addToDate(date: string, offset: DateOffset): string {
-  const shifted = DateTime.fromISO(date, {zone: 'utc'}).plus(offset);
-  return getDatePart(shifted.toJSDate().toISOString());
+/** Adds years and months first; a day that the resulting month lacks becomes that month's last day. */
+export function addToDate(
+  date: string,
+  {days = 0, weeks = 0, months = 0, years = 0}: DateOffset,
+): string {
+  const start = new Date(date);
+  const year = start.getUTCFullYear() + years;
+  const month = start.getUTCMonth() + months;
+  const sameDayMs = Date.UTC(year, month, start.getUTCDate());
+  const lastDayMs = Date.UTC(year, month + 1, 0);
+  const resultMs = Math.min(sameDayMs, lastDayMs) + (weeks * 7 + days) * DAY_MS;
+  return getDatePart(new Date(resultMs).toISOString());
 }

@@ -38,9 +38,9 @@ export const MORNING_NOTIFICATION_TIME = '09:00';
 const REPEAT_PASSED_DURATION_MS = DAY_MS;
 
 const PERIODS = {
-  weekly: {unit: 'weeks', maxDays: 7},
-  monthly: {unit: 'months', maxDays: 31},
-  yearly: {unit: 'years', maxDays: 366},
+  weekly: {unit: 'weeks', meanDays: 7},
+  monthly: {unit: 'months', meanDays: 365.2425 / 12},
+  yearly: {unit: 'years', meanDays: 365.2425},
 } as const;
 
 export function getTargetInstant(target: Target): number {
@@ -75,8 +75,9 @@ function findRepeatAfter(
   afterMs: number,
 ): Occurrence {
   const elapsedMs = afterMs - getTargetInstant(schedule);
-  const maxPeriodMs = PERIODS[schedule.recurrence].maxDays * DAY_MS;
-  const lowerBoundIndex = Math.max(0, Math.floor(elapsedMs / maxPeriodMs));
+  // An occurrence is never a whole period away from its mean position, so this skips none.
+  const meanPeriodMs = PERIODS[schedule.recurrence].meanDays * DAY_MS;
+  const lowerBoundIndex = Math.max(0, Math.floor(elapsedMs / meanPeriodMs));
   let occurrence = getOccurrence(schedule, lowerBoundIndex);
   while (occurrence.at <= afterMs) {
     occurrence = getOccurrence(schedule, occurrence.index + 1);

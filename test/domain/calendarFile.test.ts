@@ -1,18 +1,9 @@
 import ICAL from 'ical.js';
 import {buildCalendarFile} from '../../lib/Domain/calendarFile';
 import {getOccurrence, type Schedule} from '../../lib/Domain/countdown';
+import {createSchedule} from '../support/scheduleBuilders';
 
 const NOW_MS = Date.parse('2027-01-11T12:00:00Z');
-
-function createSchedule(overrides: Partial<Schedule> = {}): Schedule {
-  return {
-    targetLocalDateTime: '2027-06-12T15:00',
-    timeZone: 'Europe/Rome',
-    isAllDay: false,
-    recurrence: null,
-    ...overrides,
-  };
-}
 
 function buildFile(schedule: Schedule, name = 'Wedding', nowMs = NOW_MS) {
   return buildCalendarFile({id: 'counter-1', name, schedule}, nowMs);
@@ -105,6 +96,22 @@ describe('buildCalendarFile', () => {
       '2027-02-28',
       '2028-02-29',
       '2029-02-28',
+    ]);
+  });
+
+  it('keeps the 30th when exported in February', () => {
+    const schedule = createSchedule({
+      targetLocalDateTime: '2027-01-30T00:00',
+      isAllDay: true,
+      recurrence: 'monthly',
+    });
+    const file = buildFile(schedule, 'Rent', Date.parse('2027-02-10'));
+    const iterator = parseEvent(file).iterator();
+
+    expect([1, 2, 3].map(() => iterator.next().toString())).toEqual([
+      '2027-01-30',
+      '2027-02-28',
+      '2027-03-30',
     ]);
   });
 

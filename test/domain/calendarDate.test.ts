@@ -1,0 +1,112 @@
+import fc from 'fast-check';
+import {DateTime} from 'luxon';
+import {
+  addToDate,
+  countDaysBetween,
+  getInstant,
+  getLocalDateTime,
+  getStartOfDay,
+} from '../../lib/Domain/calendarDate';
+import {
+  dateArbitrary,
+  PROPERTY_OPTIONS,
+  readWallClock,
+  searchInstant,
+  zonedTimeArbitrary,
+} from '../support/timeOracle';
+
+describe('getLocalDateTime', () => {
+  it('agrees with Intl across zones and offset changes', () => {
+    fc.assert(
+      fc.property(zonedTimeArbitrary, ({instantMs, timeZone}) => {
+        expect(getLocalDateTime(instantMs, timeZone)).toBe(
+          readWallClock(instantMs, timeZone),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+describe('getInstant', () => {
+  it('agrees with a search of all offsets across zones and offset changes', () => {
+    fc.assert(
+      fc.property(zonedTimeArbitrary, ({localDateTime, timeZone}) => {
+        expect(getInstant(localDateTime, timeZone)).toBe(
+          searchInstant(localDateTime, timeZone),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it.each([
+    [
+      'a half-hour gap',
+      '2027-10-03T02:15',
+      'Australia/Lord_Howe',
+      '2027-10-02T15:45:00Z',
+    ],
+    [
+      'a half-hour overlap',
+      '2027-04-04T01:45',
+      'Australia/Lord_Howe',
+      '2027-04-03T14:45:00Z',
+    ],
+    [
+      'a skipped day',
+      '2011-12-30T12:00',
+      'Pacific/Apia',
+      '2011-12-30T22:00:00Z',
+    ],
+    [
+      'an offset with seconds',
+      '1900-01-01T12:00',
+      'Europe/Paris',
+      '1900-01-01T11:50:39Z',
+    ],
+  ])('resolves %s', (_title, localDateTime, timeZone, expected) => {
+    expect(getInstant(localDateTime, timeZone)).toBe(Date.parse(expected));
+  });
+});
+
+describe('getStartOfDay', () => {
+  it('returns 01:00 on a date without a midnight', () => {
+    const startMs = getStartOfDay('2024-09-08', 'America/Santiago');
+
+    expect(readWallClock(startMs, 'America/Santiago')).toBe('2024-09-08T01:00');
+  });
+});
+
+describe('addToDate', () => {
+  const countArbitrary = fc.integer({min: -40, max: 40});
+
+  it('agrees with luxon', () => {
+    const offsetArbitrary = fc.record(
+      {
+        days: countArbitrary,
+        weeks: countArbitrary,
+        months: countArbitrary,
+        years: countArbitrary,
+      },
+      {requiredKeys: []},
+    );
+    fc.assert(
+      fc.property(dateArbitrary, offsetArbitrary, (date, offset) => {
+        expect(addToDate(date, offset)).toBe(
+          DateTime.fromISO(date, {zone: 'utc'}).plus(offset).toISODate(),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('is inverted by countDaysBetween', () => {
+    fc.assert(
+      fc.property(dateArbitrary, countArbitrary, (date, days) => {
+        expect(countDaysBetween(date, addToDate(date, {days}))).toBe(days);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
