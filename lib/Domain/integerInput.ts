@@ -22,9 +22,11 @@ function convertDigit(character: string): string {
   return zero === undefined ? character : String(codePoint - zero);
 }
 
+// NFKC is applied to full-width characters only, since it would read `10²` as 102.
 function normalizeNumberText(text: string): string {
-  return Array.from(text.normalize('NFKC'), convertDigit)
+  return Array.from(text, convertDigit)
     .join('')
+    .replace(/[\uFF01-\uFF5E]/g, character => character.normalize('NFKC'))
     .replace(/[\u061C\u200E\u200F]/g, '')
     .replace(/[\u2212\u2013\u2014]/g, '-')
     .replace(/\u066B/g, '.')

@@ -1,0 +1,81 @@
+/** Drives the Counter screen of a rendered phone. */
+import {fireEvent} from '@testing-library/react-native';
+import {readCounter} from './admin';
+import {createDaysSinceCounter, createUpDownCounter} from './counterBuilders';
+import {renderApp, type RenderedPhone} from './renderApp';
+import {createTestDevice, type TestDevice} from './testDevice';
+import type {PhoneOptions} from './testPhone';
+import {waitUntil} from './waitUntil';
+
+export async function pressControl(
+  {screen}: RenderedPhone,
+  name: string | RegExp,
+  role: 'button' | 'tab' | 'radio' = 'button',
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, {name}));
+}
+
+export async function typeText(
+  {screen}: RenderedPhone,
+  label: string,
+  text: string,
+): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await screen.findByDisplayValue(text);
+}
+
+/** Presses the counter's row on Home. */
+export async function openCounter(
+  phone: RenderedPhone,
+  counterId: string,
+): Promise<void> {
+  const {name} = await readCounter(counterId);
+  await pressControl(phone, new RegExp(`^${name}, `));
+  await phone.screen.findByTestId('counter-list');
+}
+
+export async function renderCounter(
+  device: TestDevice,
+  counterId: string,
+  options?: PhoneOptions,
+): Promise<RenderedPhone> {
+  const phone = await renderApp({device, ...options});
+  await openCounter(phone, counterId);
+  return phone;
+}
+
+/** Creates an up/down counter and opens it on its owner's phone. */
+export async function renderUpDownCounter(
+  overrides?: Parameters<typeof createUpDownCounter>[1],
+) {
+  const owner = await createTestDevice();
+  const counterId = await createUpDownCounter(owner, overrides);
+  return {owner, counterId, phone: await renderCounter(owner, counterId)};
+}
+
+/** Creates a days-since counter and opens it on its owner's phone. */
+export async function renderDaysSinceCounter(
+  overrides?: Parameters<typeof createDaysSinceCounter>[1],
+) {
+  const owner = await createTestDevice();
+  const counterId = await createDaysSinceCounter(owner, overrides);
+  return {owner, counterId, phone: await renderCounter(owner, counterId)};
+}
+
+export async function waitForDisplayedValue(
+  {screen}: RenderedPhone,
+  expectedText: string,
+): Promise<void> {
+  await waitUntil(() =>
+    expect(screen.getByTestId('counter-value')).toHaveTextContent(expectedText),
+  );
+}
+
+export async function waitForServerValue(
+  counterId: string,
+  expectedValue: number,
+): Promise<void> {
+  await waitUntil(async () =>
+    expect((await readCounter(counterId)).value).toBe(expectedValue),
+  );
+}
