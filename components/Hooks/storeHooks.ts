@@ -1,6 +1,7 @@
 /** Selectors that many screens share. Read any other state with `useStore(context.stores.x, selector)`. */
 import {useStore} from 'zustand';
 import type {LocaleSettings} from '../../lib/Platform/system';
+import {selectIsPro} from '../../lib/Stores/accountStore';
 import type {CounterEntry, CounterView} from '../../lib/Stores/counterStore';
 import {selectIsOnline} from '../../lib/Stores/systemStore';
 import {useAppContext} from './useAppContext';
@@ -33,10 +34,7 @@ export function useDeviceId(): string | null {
 }
 
 export function useIsPro(): boolean {
-  return useStore(
-    useAppContext().stores.account,
-    state => state.device?.isPro ?? false,
-  );
+  return useStore(useAppContext().stores.account, selectIsPro);
 }
 
 export function useIsOffline(): boolean {

@@ -5,7 +5,7 @@ import {runServerAction} from './actionService';
 import type {AppContext} from './appContext';
 import {waitForCounter} from './counterService';
 import {composeMail} from './mailService';
-import {showDialog, showToast} from './overlayService';
+import {showDialog} from './overlayService';
 
 function composeInviteText(counterName: string, link: string): string {
   return `Count along with me on “${counterName}”. No account needed:\n${link}`;
@@ -29,11 +29,6 @@ export function mailInvite(
     subject: `Join “${counterName}” on Countalong`,
     body: composeInviteText(counterName, link),
   });
-}
-
-export function copyInvite(context: AppContext, link: string): void {
-  context.services.clipboard.setText(link);
-  showToast(context, {message: 'Link copied', tone: 'success'});
 }
 
 export async function revokeInvite(

@@ -16,3 +16,7 @@ export function createAccountStore() {
     reminders: [],
   }));
 }
+
+export function selectIsPro({device}: AccountState): boolean {
+  return device?.isPro ?? false;
+}

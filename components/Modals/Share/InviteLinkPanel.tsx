@@ -13,8 +13,8 @@ import {buildInviteLink} from '../../../lib/Domain/inviteLink';
 import {formatShortDate} from '../../../lib/Helpers/dateTimeHelper';
 import {getFailureMessage} from '../../../lib/Helpers/failureHelper';
 import {callServer} from '../../../lib/Services/actionService';
+import {copyText} from '../../../lib/Services/clipboardService';
 import {
-  copyInvite,
   mailInvite,
   revokeInvite,
   shareInvite,
@@ -118,7 +118,7 @@ export function InviteLinkPanel({counter, role}: Props) {
         <TileButton
           icon={faLink}
           label="Copy link"
-          onPress={() => copyInvite(context, link)}
+          onPress={() => copyText(context, link, 'Link')}
         />
       </View>
       <Card>
