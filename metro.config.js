@@ -1,3 +1,33 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {createHash} = require('node:crypto');
+const {existsSync, readFileSync} = require('node:fs');
+const path = require('node:path');
 
-module.exports = getDefaultConfig(__dirname);
+function readSettingsFile(fileName) {
+  const filePath = path.join(__dirname, fileName);
+  return existsSync(filePath) ? readFileSync(filePath, 'utf8') : '';
+}
+
+/** Babel inlines the `@env` settings, which Metro's cache key does not otherwise cover. */
+function hashSettings() {
+  const names = [
+    ...readSettingsFile('sample.env').match(/^\w+(?==)/gm),
+    'EMULATOR_HOST',
+    'COUNTALONG_PORT_OFFSET',
+  ];
+  return createHash('sha256')
+    .update(readSettingsFile('.env'))
+    .update(JSON.stringify(names.map(name => process.env[name])))
+    .digest('hex');
+}
+
+const rootPattern = __dirname.replace(/\W/g, '\\$&');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  cacheVersion: hashSettings(),
+  resolver: {
+    blockList: new RegExp(
+      `^${rootPattern}/(build|functions/build|\\.emulator-data)(/|$)`,
+    ),
+  },
+});

@@ -27,9 +27,9 @@ export function getEmulatorUrls(host: string, portOffset: number) {
   const functionsOrigin = `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1`;
   const routerOrigin = `${functionsOrigin}/routeRequest`;
   return {
+    host,
+    ports,
     authOrigin: `http://${host}:${ports.auth}`,
-    firestoreHost: host,
-    firestorePort: ports.firestore,
     /** `${functionsOrigin}/${name}` serves a function from its own worker pool. */
     functionsOrigin,
     /** `${routerOrigin}/${name}` serves the same function from the shared, warm pool. */

@@ -1,6 +1,6 @@
 import {connectAuthEmulator, type Persistence} from 'firebase/auth';
 import {connectFirestoreEmulator} from 'firebase/firestore';
-import {getFunctions} from 'firebase/functions';
+import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
 import {
   createFirebaseClients,
   type FirebaseClients,
@@ -8,23 +8,35 @@ import {
 import type {AppConfig} from '../lib/Platform/platformServices';
 import {PROJECT_ID, type EmulatorUrls} from './addresses';
 
-export function createEmulatorClients(
+export const EMULATOR_FIREBASE_OPTIONS = {
+  projectId: PROJECT_ID,
+  apiKey: 'demo-api-key',
+};
+
+/** Points `clients` at the emulators. The result calls functions through the router. */
+export function connectEmulators(
+  {auth, firestore, functions}: FirebaseClients,
   urls: EmulatorUrls,
-  persistence: Persistence,
-  appName?: string,
 ): FirebaseClients {
-  const {auth, firestore} = createFirebaseClients(
-    {projectId: PROJECT_ID, apiKey: 'demo-api-key'},
-    persistence,
-    appName,
-  );
   connectAuthEmulator(auth, urls.authOrigin, {disableWarnings: true});
-  connectFirestoreEmulator(firestore, urls.firestoreHost, urls.firestorePort);
+  connectFirestoreEmulator(firestore, urls.host, urls.ports.firestore);
+  connectFunctionsEmulator(functions, urls.host, urls.ports.functions);
   return {
     auth,
     firestore,
     functions: getFunctions(auth.app, urls.routerOrigin),
   };
+}
+
+export function createEmulatorClients(
+  urls: EmulatorUrls,
+  persistence: Persistence,
+  appName: string,
+): FirebaseClients {
+  return connectEmulators(
+    createFirebaseClients(EMULATOR_FIREBASE_OPTIONS, persistence, appName),
+    urls,
+  );
 }
 
 export function createEmulatorConfig(urls: EmulatorUrls): AppConfig {

@@ -1,8 +1,10 @@
 /** Bundles the browser preview. Its only mapping is the renderer: react-native to react-native-web. */
-const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
-const path = require('node:path');
+const {mergeConfig} = require('@react-native/metro-config');
+const phoneConfig = require('../metro.config');
 
-module.exports = mergeConfig(getDefaultConfig(path.resolve(__dirname, '..')), {
+module.exports = mergeConfig(phoneConfig, {
+  // The preview reads no `@env` setting.
+  cacheVersion: '1.0',
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],

@@ -4,7 +4,7 @@ import {createElement} from '../createElement';
 
 const BANNER_DURATION_MS = 8 * SECOND_MS;
 
-/** Fires triggers when they are due, and shows each notification as a banner that opens its counter. */
+/** Fires triggers when they are due, and shows the latest notification as a banner that opens its counter. */
 export function showNotificationBanners({push, clock}: FakePlatform): void {
   setInterval(() => push.fireDueTriggers(clock.getNowMs()), SECOND_MS);
 
@@ -22,7 +22,7 @@ export function showNotificationBanners({push, clock}: FakePlatform): void {
       createElement('strong', {}, title),
       createElement('span', {}, body),
     );
-    document.getElementById('notifications')?.prepend(banner);
+    document.getElementById('notifications')?.replaceChildren(banner);
     setTimeout(() => banner.remove(), BANNER_DURATION_MS);
   });
 }

@@ -5,7 +5,7 @@
   --sheet: light-dark(#f2f2f7, #2c2c2e);
   --control: light-dark(#fff, #3a3a3c);
   --accent: light-dark(#0057d9, #7ab8ff);
-  font-family: system-ui, Roboto, sans-serif;
+  font-family: -apple-system, BlinkMacSystemFont, Roboto, sans-serif;
 }
 
 @media (max-width: 340px) {
@@ -67,7 +67,6 @@ body > div[style*='safe-area-inset-top'] {
   position: fixed;
   inset: var(--top-inset) 8px auto;
   display: grid;
-  gap: 8px;
 }
 
 .notification-banner {
