@@ -1,5 +1,7 @@
-import type {BuildOptions} from 'esbuild';
-import {ROOT_DIRECTORY} from './paths';
+import {build, type BuildOptions} from 'esbuild';
+import {rmSync} from 'node:fs';
+import {resolveFromRoot, ROOT_DIRECTORY} from './paths';
+import {assertReleaseSources} from './releaseCheck';
 
 /** Bundles `lib/Domain` and its libraries in; Cloud Functions installs the two Firebase packages. */
 export function createFunctionsBuildOptions(
@@ -18,4 +20,16 @@ export function createFunctionsBuildOptions(
     sourcemap: true,
     logLevel: 'warning',
   } satisfies BuildOptions;
+}
+
+/** Makes functions/ deployable. Returns the path of the bundle. */
+export async function buildReleaseFunctions(): Promise<string> {
+  const bundlePath = resolveFromRoot('functions/build/index.js');
+  rmSync(resolveFromRoot('functions/build'), {recursive: true, force: true});
+  const {metafile} = await build({
+    ...createFunctionsBuildOptions('functions/src/index.ts', bundlePath),
+    metafile: true,
+  });
+  assertReleaseSources('functions', Object.keys(metafile.inputs));
+  return bundlePath;
 }
