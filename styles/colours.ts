@@ -12,7 +12,7 @@ export const LIGHT_COLOURS = {
   textSecondary: '#5B6472',
   primary: '#003470',
   onPrimary: '#FFFFFF',
-  primaryTint: '#0034701A',
+  primaryTint: '#1D4ED81A',
   danger: '#B91C1C',
   onDanger: '#FFFFFF',
   dangerTint: '#FDE8E8',

@@ -10,6 +10,9 @@ export const ROW_HEIGHT = 50;
 /** Height of a row with an icon tile or a subtitle. */
 export const TALL_ROW_HEIGHT = 68;
 
+/** Windows narrower than this get denser rows and cards. */
+export const NARROW_WINDOW_WIDTH = 360;
+
 export const RADII = {
   header: 32,
   sheet: 28,

@@ -15,8 +15,12 @@ export function CardSegment({isFirst, isLast, children}: Props) {
   return (
     <View
       style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Separator />}
       {children}
+      {!isFirst && (
+        <View style={styles.separator}>
+          <Separator />
+        </View>
+      )}
     </View>
   );
 }
@@ -28,6 +32,8 @@ const useStyles = createThemedStyles(({colours}) =>
       overflow: 'hidden',
       backgroundColor: colours.surface,
     },
+    // Out of the layout: FlashList ignores a one-point change in a recycled row's height.
+    separator: {position: 'absolute', top: 0, left: 0, right: 0},
     first: {borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card},
     last: {
       borderBottomLeftRadius: RADII.card,

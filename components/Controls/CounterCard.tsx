@@ -4,7 +4,7 @@ import {
   type SummarySettings,
 } from '../../lib/Helpers/counterSummaryHelper';
 import type {LocaleSettings} from '../../lib/Platform/system';
-import {GRADIENT_COLOURS, RADII} from '../../styles';
+import {GRADIENT_COLOURS, NARROW_WINDOW_WIDTH, RADII} from '../../styles';
 import {AppText} from './AppText';
 import {AvatarStack, type AvatarMember} from './AvatarStack';
 import {COUNTER_ICONS} from '../../styles/counterIcons';
@@ -28,8 +28,6 @@ interface Props {
   onPress?(): void;
 }
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export function CounterCard({
   settings,
   value = 0,
@@ -48,49 +46,54 @@ export function CounterCard({
     nowMs,
     locale,
   );
-  const ringSize = isCompact || isNarrow ? 60 : 84;
+  const isDense = isCompact || isNarrow;
+  const ringSize = isDense ? 60 : 84;
   const label = [overline, settings.name, description, caption]
     .filter(Boolean)
     .join(', ');
+  const footer = !isCompact && (
+    <View style={styles.footer}>
+      {members.length > 0 && (
+        <AvatarStack members={members} memberCount={memberCount} />
+      )}
+      <AppText variant="caption" tone="onGradient" style={styles.caption}>
+        {caption}
+      </AppText>
+    </View>
+  );
   const card = (
     <GradientSurface
       colour={settings.colour}
       background={settings.background}
-      style={[styles.card, isCompact && styles.compact]}>
-      <View style={styles.texts}>
-        {overline ? (
-          <AppText variant="overline" tone="onGradient">
-            {overline}
-          </AppText>
-        ) : null}
-        <AppText
-          variant={isCompact ? 'subheading' : 'heading'}
-          tone="onGradient"
-          numberOfLines={2}>
-          {settings.name}
-        </AppText>
-        <FittedValue parts={parts} maxFontSize={isCompact ? 34 : 42} />
-        {!isCompact && (
-          <View style={styles.footer}>
-            {members.length > 0 && (
-              <AvatarStack members={members} memberCount={memberCount} />
-            )}
-            <AppText variant="caption" tone="onGradient" style={styles.caption}>
-              {caption}
+      style={[styles.card, isDense && styles.dense]}>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          {overline ? (
+            <AppText variant="overline" tone="onGradient">
+              {overline}
             </AppText>
-          </View>
-        )}
+          ) : null}
+          <AppText
+            variant={isDense ? 'subheading' : 'heading'}
+            tone="onGradient"
+            numberOfLines={2}>
+            {settings.name}
+          </AppText>
+          <FittedValue parts={parts} maxFontSize={isDense ? 34 : 42} />
+          {!isNarrow && footer}
+        </View>
+        <ProgressRing
+          progress={progress ?? 0}
+          size={ringSize}
+          color={progress === null ? 'none' : undefined}>
+          <Icon
+            icon={COUNTER_ICONS[settings.icon]}
+            size={ringSize * 0.37}
+            color={GRADIENT_COLOURS.text}
+          />
+        </ProgressRing>
       </View>
-      <ProgressRing
-        progress={progress ?? 0}
-        size={ringSize}
-        color={progress === null ? 'none' : undefined}>
-        <Icon
-          icon={COUNTER_ICONS[settings.icon]}
-          size={ringSize * 0.37}
-          color={GRADIENT_COLOURS.text}
-        />
-      </ProgressRing>
+      {isNarrow && footer}
     </GradientSurface>
   );
   return onPress ? (
@@ -108,14 +111,9 @@ export function CounterCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: 20,
-    borderRadius: RADII.gradientCard,
-  },
-  compact: {paddingVertical: 14},
+  card: {padding: 20, borderRadius: RADII.gradientCard},
+  dense: {paddingHorizontal: 18, paddingVertical: 14},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10},
   texts: {flex: 1, gap: 2},
   footer: {
     flexDirection: 'row',

@@ -1,10 +1,16 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, type AccessibilityProps} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
 import type {CounterAppearance} from '../../lib/Domain/counter';
 import type {RowFigure} from '../../lib/Helpers/rowFigureHelper';
 import {
   CARD_PADDING,
   MAX_DISPLAY_FONT_SCALE,
+  NARROW_WINDOW_WIDTH,
   TALL_ROW_HEIGHT,
   useAccentColours,
 } from '../../styles';
@@ -40,6 +46,7 @@ export function CounterRow({
   ...pressableProps
 }: Props) {
   const {accent} = useAccentColours(counter.colour);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const label = [counter.name, figure?.description, subtitle]
     .filter(Boolean)
     .join(', ');
@@ -50,10 +57,15 @@ export function CounterRow({
         {...pressableProps}
         style={[
           styles.row,
+          isNarrow && styles.narrow,
           !isStacked && styles.filling,
-          controls ? styles.besideControls : null,
+          controls && !isStacked ? styles.besideControls : null,
         ]}>
-        <IconTile icon={COUNTER_ICONS[counter.icon]} colour={counter.colour} />
+        <IconTile
+          icon={COUNTER_ICONS[counter.icon]}
+          colour={counter.colour}
+          size={isNarrow ? 34 : 42}
+        />
         <View style={styles.filling}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {counter.name}
@@ -98,6 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 10,
   },
-  besideControls: {paddingRight: 4},
+  narrow: {gap: 9},
+  besideControls: {paddingRight: 0},
   figure: {alignItems: 'flex-end'},
 });

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     padding: 16,
   },
   artwork: {marginBottom: 8},
-  text: {alignSelf: 'stretch'},
+  text: {width: '100%', maxWidth: 310},
   actions: {minWidth: 220, maxWidth: '100%', gap: 6, marginTop: 14},
 });

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   static: {paddingTop: 6, paddingBottom: 8},
-  toggle: {minHeight: MIN_TOUCH_SIZE},
+  toggle: {minHeight: MIN_TOUCH_SIZE, paddingVertical: 6},
   texts: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8},
   title: {flexShrink: 1},
 });

@@ -1,14 +1,15 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import type {ReactNode} from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
   StyleSheet,
-  useWindowDimensions,
   View,
 } from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   createThemedStyles,
@@ -18,7 +19,7 @@ import {
 } from '../../styles';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
-import {useEntranceProgress} from './useEntranceProgress';
+import {useSheetMotion} from './useSheetMotion';
 
 export interface SheetPanelProps {
   /** Also names the sheet for screen readers. */
@@ -33,8 +34,6 @@ export interface SheetPanelProps {
   footer?: ReactNode;
 }
 
-const ENTER_DURATION_MS = 280;
-
 export function SheetPanel({
   title,
   isTitleHidden,
@@ -45,12 +44,16 @@ export function SheetPanel({
 }: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
-  const progress = useEntranceProgress(ENTER_DURATION_MS);
-  const backdropStyle = useAnimatedStyle(() => ({opacity: progress.value}));
-  const panelStyle = useAnimatedStyle(() => ({
-    transform: [{translateY: (1 - progress.value) * windowHeight * 0.6}],
-  }));
+  const {backdropStyle, panelStyle, dragGesture} = useSheetMotion(onClose);
+
+  // A tap meant to hide the keyboard must not discard what was typed.
+  function handleBackdropPress() {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onClose();
+    }
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -59,7 +62,7 @@ export function SheetPanel({
         aria-hidden
         tabIndex={-1}
         testID="sheet-backdrop"
-        onPress={onClose}
+        onPress={handleBackdropPress}
         style={[
           isScrollable && styles.filling,
           {minHeight: insets.top + SCREEN_MARGIN},
@@ -76,24 +79,29 @@ export function SheetPanel({
           {paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN)},
           panelStyle,
         ]}>
-        {!isTitleHidden && (
-          <View style={styles.titleBar}>
-            <AppText
-              role="heading"
-              variant="heading"
-              numberOfLines={2}
-              style={styles.filling}>
-              {title}
-            </AppText>
-            <IconButton
-              icon={faXmark}
-              label="Close"
-              variant="tinted"
-              size={32}
-              onPress={onClose}
-            />
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={styles.grabber} />
+            {!isTitleHidden && (
+              <View style={styles.titleBar}>
+                <AppText
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={2}
+                  style={styles.filling}>
+                  {title}
+                </AppText>
+                <IconButton
+                  icon={faXmark}
+                  label="Close"
+                  variant="tinted"
+                  size={32}
+                  onPress={onClose}
+                />
+              </View>
+            )}
           </View>
-        )}
+        </GestureDetector>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -118,16 +126,24 @@ const useStyles = createThemedStyles(({colours}) =>
     filling: {flex: 1},
     panel: {
       flexShrink: 1,
-      paddingTop: 12,
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
       backgroundColor: colours.sheet,
+    },
+    grabber: {
+      alignSelf: 'center',
+      width: 36,
+      height: 5,
+      marginTop: 7,
+      marginBottom: 2,
+      borderRadius: RADII.pill,
+      backgroundColor: colours.switchTrack,
     },
     titleBar: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: 8,
-      paddingLeft: SCREEN_MARGIN + 6,
+      paddingLeft: SCREEN_MARGIN + 2,
       paddingRight: 10,
       paddingBottom: 8,
     },

@@ -34,12 +34,11 @@ export function TabScreen({title, actions, banner, ...bodyProps}: Props) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 60,
+    minHeight: 62,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 4,
   },
   title: {flex: 1},
 });

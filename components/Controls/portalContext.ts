@@ -5,4 +5,7 @@ export interface PortalRegistry {
   removeContent(portalId: string): void;
 }
 
+/** True while a removed portal's content stays mounted for its exit animation. */
+export const PortalExitContext = createContext(false);
+
 export const PortalContext = createContext<PortalRegistry | null>(null);

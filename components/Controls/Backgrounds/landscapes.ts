@@ -173,6 +173,6 @@ export function createCity(canvas: Canvas): Layer[] {
         .join(''),
       0.22,
     ),
-    {path: windows.join(''), fill: '#FDE68A', opacity: 0.2},
+    {path: windows.join(''), fill: '#FDE68A', opacity: 0.15},
   ];
 }

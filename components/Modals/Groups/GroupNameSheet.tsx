@@ -7,6 +7,7 @@ import {getNameError} from '../../../lib/Helpers/nameHelper';
 import {createGroup, renameGroup} from '../../../lib/Services/groupService';
 import {Button, Sheet, TextField} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
+import {useBusyTask} from '../../Hooks/useBusyTask';
 import {useGroups} from './useGroups';
 
 interface Props {
@@ -28,7 +29,7 @@ export function GroupNameSheet({group, onCreated, onClose}: Props) {
   const otherGroups = useGroups().filter(({id}) => id !== group?.id);
   const [text, setText] = useState(group?.name ?? '');
   const [error, setError] = useState<string | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
+  const [isSaving, runTask] = useBusyTask();
 
   async function writeName(name: string): Promise<boolean> {
     if (group) {
@@ -48,14 +49,9 @@ export function GroupNameSheet({group, onCreated, onClose}: Props) {
         ? `You have ${MAX_GROUPS} groups. Delete one first.`
         : findGroupError(name, otherGroups);
     setError(message);
-    if (message) {
-      return;
-    }
-    setIsSaving(true);
-    if (await writeName(name)) {
+    if (!message && (await runTask(() => writeName(name)))) {
       onClose();
     }
-    setIsSaving(false);
   }
 
   return (

@@ -7,10 +7,7 @@ export function EmptyHomeArtwork() {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.fan}>
-      <GradientSurface
-        colour="green"
-        background="mountains"
-        style={[styles.card, styles.left]}>
+      <GradientSurface colour="green" style={[styles.card, styles.left]}>
         <Icon
           icon={COUNTER_ICONS.fire}
           size={32}
@@ -18,7 +15,7 @@ export function EmptyHomeArtwork() {
         />
       </GradientSurface>
       <View style={styles.front}>
-        <GradientSurface colour="rose" background="waves" style={styles.card}>
+        <GradientSurface colour="rose" style={styles.card}>
           <Icon
             icon={COUNTER_ICONS['hourglass-half']}
             size={34}
@@ -26,10 +23,7 @@ export function EmptyHomeArtwork() {
           />
         </GradientSurface>
       </View>
-      <GradientSurface
-        colour="navy"
-        background="city"
-        style={[styles.card, styles.right]}>
+      <GradientSurface colour="navy" style={[styles.card, styles.right]}>
         <Icon
           icon={COUNTER_ICONS['plus-minus']}
           size={32}

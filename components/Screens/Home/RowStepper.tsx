@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
     paddingRight: EDGE_PADDING,
   },
   stacked: {paddingLeft: EDGE_PADDING, paddingBottom: 10, marginTop: -4},
-  value: {minWidth: 42},
+  value: {minWidth: 38, paddingHorizontal: 3},
 });

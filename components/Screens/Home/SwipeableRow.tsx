@@ -1,5 +1,5 @@
 import {useRecyclingState} from '@shopify/flash-list';
-import {useRef, type ReactNode} from 'react';
+import {useLayoutEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -20,9 +20,8 @@ export function SwipeableRow({itemId, actions, children}: Props) {
   const styles = useStyles();
   const {colours} = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId], () =>
-    swipeableRef.current?.reset(),
-  );
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
+  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   // The buttons mount only once a swipe starts, which keeps rows cheap and out of the focus order.
   function renderActions() {
@@ -63,7 +62,7 @@ export function SwipeableRow({itemId, actions, children}: Props) {
       onSwipeableOpenStartDrag={() => setIsRevealed(true, true)}
       onSwipeableClose={() => setIsRevealed(false, true)}
       childrenContainerStyle={styles.content}>
-      {children}
+      <View style={isRevealed && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
@@ -71,6 +70,7 @@ export function SwipeableRow({itemId, actions, children}: Props) {
 const useStyles = createThemedStyles(({colours}) =>
   StyleSheet.create({
     content: {backgroundColor: colours.surface},
+    inert: {pointerEvents: 'none'},
     actions: {flexDirection: 'row'},
     action: {
       flex: 1,
