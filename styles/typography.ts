@@ -1,4 +1,9 @@
-import type {TextStyle} from 'react-native';
+import {Platform, type TextStyle} from 'react-native';
+
+export const MONOSPACE_FONT_FAMILY = Platform.select({
+  ios: 'Menlo',
+  default: 'monospace',
+});
 
 export const TYPOGRAPHY = {
   title: {fontSize: 32, lineHeight: 38, fontWeight: '700', letterSpacing: -0.7},

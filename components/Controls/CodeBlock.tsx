@@ -1,6 +1,11 @@
 import {faCopy} from '@fortawesome/free-solid-svg-icons/faCopy';
-import {Platform, StyleSheet, View} from 'react-native';
-import {CARD_PADDING, createThemedStyles, RADII} from '../../styles';
+import {StyleSheet, View} from 'react-native';
+import {
+  CARD_PADDING,
+  createThemedStyles,
+  MONOSPACE_FONT_FAMILY,
+  RADII,
+} from '../../styles';
 import {AppText} from './AppText';
 import {Button} from './Button';
 
@@ -52,7 +57,7 @@ const useStyles = createThemedStyles(({colours}) =>
     label: {flex: 1},
     code: {
       paddingHorizontal: CARD_PADDING,
-      fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
+      fontFamily: MONOSPACE_FONT_FAMILY,
       lineHeight: 20,
     },
   }),

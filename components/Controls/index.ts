@@ -6,6 +6,7 @@ export * from './Button';
 export * from './Card';
 export * from './CardSegment';
 export * from './Chip';
+export * from './CodeBlock';
 export * from './Confetti';
 export * from './CounterCard';
 export * from '../../styles/counterIcons';

@@ -28,6 +28,7 @@ const FORMATS = {
   month: {month: 'long'},
   monthYear: {month: 'long', year: 'numeric'},
   weekday: {weekday: 'short'},
+  weekdayLong: {weekday: 'long'},
   weekdayNarrow: {weekday: 'narrow'},
   time12: {hour: 'numeric', minute: '2-digit', hourCycle: 'h12'},
   time24: {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'},

@@ -2,18 +2,21 @@ import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Group} from '../../../lib/Domain/documents';
 import {deleteGroup} from '../../../lib/Services/groupService';
+import {SCREEN_MARGIN, SECTION_GAP} from '../../../styles';
 import type {ScreenProps} from '../../../types/navigation';
 import {
+  AppText,
   Button,
+  CardSegment,
   EmptyState,
   MenuSheet,
   ModalScreen,
   Notice,
-  Section,
 } from '../../Controls';
 import {useCounterEntries, useIsOffline} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
@@ -31,9 +34,27 @@ export function GroupsModal({navigation}: Props) {
   const [menuGroup, setMenuGroup] = useState<Group | null>(null);
   const [nameSheet, setNameSheet] = useState<{group?: Group} | null>(null);
 
+  function renderGroup({item: group, index}: {item: Group; index: number}) {
+    return (
+      <CardSegment isFirst={index === 0} isLast={index === groups.length - 1}>
+        <GroupRow
+          group={group}
+          index={index}
+          groupCount={groups.length}
+          counterCount={
+            entries.filter(({membership}) => membership.groupId === group.id)
+              .length
+          }
+          onOpenMenu={() => setMenuGroup(group)}
+        />
+      </CardSegment>
+    );
+  }
+
   return (
     <ModalScreen
       title="Groups"
+      isScrollable={groups.length === 0}
       rightAction={{label: 'Done', onPress: navigation.goBack}}
       footer={
         <Button
@@ -45,6 +66,7 @@ export function GroupsModal({navigation}: Props) {
       {isOffline && (
         <Notice
           tone="warning"
+          style={groups.length > 0 && styles.notice}
           message="You're offline. Connect to change your groups."
         />
       )}
@@ -56,22 +78,18 @@ export function GroupsModal({navigation}: Props) {
           style={styles.empty}
         />
       ) : (
-        <Section footnote="Only you see your groups. To move a counter, touch and hold it in Counters.">
-          {groups.map((group, index) => (
-            <GroupRow
-              key={group.id}
-              group={group}
-              index={index}
-              groupCount={groups.length}
-              counterCount={
-                entries.filter(
-                  ({membership}) => membership.groupId === group.id,
-                ).length
-              }
-              onOpenMenu={() => setMenuGroup(group)}
-            />
-          ))}
-        </Section>
+        <FlashList
+          data={groups}
+          keyExtractor={({id}) => id}
+          renderItem={renderGroup}
+          maintainVisibleContentPosition={{disabled: true}}
+          ListFooterComponent={
+            <AppText variant="caption" tone="secondary" style={styles.footnote}>
+              Only you see your groups. To move a counter, touch and hold it in
+              Counters.
+            </AppText>
+          }
+        />
       )}
       {menuGroup && (
         <MenuSheet
@@ -105,4 +123,6 @@ export function GroupsModal({navigation}: Props) {
 
 const styles = StyleSheet.create({
   empty: {flexGrow: 1},
+  notice: {marginHorizontal: SCREEN_MARGIN, marginBottom: SECTION_GAP},
+  footnote: {paddingHorizontal: SCREEN_MARGIN + 6, paddingVertical: 8},
 });
