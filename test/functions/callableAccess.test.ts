@@ -1,4 +1,4 @@
-import {endpoints} from '../../functions/src/endpoints';
+import type {CallableName} from '../../lib/Domain/callables';
 import type {Role} from '../../lib/Domain/documents';
 import {DAY_MS} from '../../lib/Domain/durations';
 import {createCountdown} from '../support/counterBuilders';
@@ -8,15 +8,15 @@ import {
   createSharedCounter,
   type SharedCounter,
 } from '../support/sharedCounter';
-import {createValidRequests, type EndpointName} from '../support/validRequests';
+import {CALLABLE_NAMES, createValidRequests} from '../support/validRequests';
 
 const PUBLIC_NAMES = ['getServerTime', 'reportCrash', 'restoreDevice'];
-const PRIVATE_NAMES = (Object.keys(endpoints) as EndpointName[]).filter(
+const PRIVATE_NAMES = CALLABLE_NAMES.filter(
   name => !PUBLIC_NAMES.includes(name),
 );
 
 const ROLES: Role[] = ['owner', 'editor', 'viewer'];
-const ALLOWED_ROLES: [EndpointName, Role[]][] = [
+const ALLOWED_ROLES: [CallableName, Role[]][] = [
   ['updateMembership', ROLES],
   ['leaveCounter', ['editor', 'viewer']],
   ['changeCounter', ['owner', 'editor']],
@@ -41,7 +41,7 @@ beforeEach(() => {
 });
 
 /** Creates the state in which the valid request for `name` can succeed. */
-async function arrangeCounter(name: EndpointName): Promise<SharedCounter> {
+async function arrangeCounter(name: CallableName): Promise<SharedCounter> {
   if (name === 'convertCountdown') {
     const shared = await createSharedCounter(server, createCountdown);
     server.nowMs += 60 * DAY_MS;
@@ -60,7 +60,7 @@ async function arrangeCounter(name: EndpointName): Promise<SharedCounter> {
 async function expectRefusals(
   caller: HostedClient,
   shared: SharedCounter,
-  names: EndpointName[],
+  names: CallableName[],
   reason: string,
 ): Promise<void> {
   const requests = createValidRequests(shared);

@@ -1,16 +1,18 @@
 import fc from 'fast-check';
-import {endpoints} from '../../functions/src/endpoints';
 import {ApiError} from '../../lib/Apis/apiError';
-import {requestSchemas, type CallableRequest} from '../../lib/Domain/callables';
+import {
+  requestSchemas,
+  type CallableName,
+  type CallableRequest,
+} from '../../lib/Domain/callables';
 import {MAX_REQUEST_BYTES, MAX_VALUE} from '../../lib/Domain/limits';
 import {HostedServer} from '../support/hostedServer';
 import {
   createSharedCounter,
   type SharedCounter,
 } from '../support/sharedCounter';
-import {createValidRequests, type EndpointName} from '../support/validRequests';
+import {CALLABLE_NAMES, createValidRequests} from '../support/validRequests';
 
-const NAMES = Object.keys(endpoints) as EndpointName[];
 const RUN_OPTIONS = {
   seed: Number(process.env.COUNTALONG_SEED ?? 1),
   numRuns: Number(process.env.COUNTALONG_RUN_COUNT ?? 25),
@@ -59,11 +61,11 @@ function createArbitraryRequest(validRequest: object) {
   return fc.oneof({arbitrary: mutation, weight: 4}, arbitraryValue);
 }
 
-function sendRequest(name: EndpointName, data: unknown) {
+function sendRequest(name: CallableName, data: unknown) {
   return shared.owner.callFunction(name, data as CallableRequest<typeof name>);
 }
 
-describe.each(NAMES)('%s', name => {
+describe.each(CALLABLE_NAMES)('%s', name => {
   test('refuses malformed and oversized input by field, and changes nothing', async () => {
     const validRequest = createValidRequests(shared)[name];
     const oversizedRequest = {

@@ -4,6 +4,7 @@
  */
 import {deleteApp, initializeApp} from 'firebase-admin/app';
 import type {DocumentData} from 'firebase-admin/firestore';
+import {createIntegrationStandIns} from '../../dev/functions/integrationStandIns';
 import type {Endpoint} from '../../functions/src/core/callable';
 import {
   createDependencies,
@@ -12,8 +13,13 @@ import {
 import {RequestError} from '../../functions/src/core/errors';
 import type {StoredCounter} from '../../functions/src/core/storedDocuments';
 import {endpoints} from '../../functions/src/endpoints';
+import {
+  integrationEndpoints,
+  type IntegrationDependencies,
+} from '../../functions/src/integrations';
 import {ApiError} from '../../lib/Apis/apiError';
 import type {CallFunction} from '../../lib/Apis/callableApi';
+import type {CallableName} from '../../lib/Domain/callables';
 import type {ActivityEntry} from '../../lib/Domain/documents';
 import {createUuid} from '../../lib/Domain/random';
 import {createRecoveryCode} from '../../lib/Domain/recoveryCode';
@@ -21,6 +27,11 @@ import {hashSecret} from '../../lib/Domain/secrets';
 import {adminAuth} from './admin';
 import {addTestCleanup} from './cleanup';
 import type {TestDeviceOptions} from './testDevice';
+
+const ENDPOINTS: Record<CallableName, Endpoint<IntegrationDependencies>> = {
+  ...endpoints,
+  ...integrationEndpoints,
+};
 
 export interface HostedClient {
   callFunction: CallFunction;
@@ -35,15 +46,14 @@ export interface HostedDevice extends HostedClient {
 export class HostedServer {
   nowMs = Date.now();
   readonly logEntries: object[] = [];
-  readonly dependencies: Dependencies;
-  /** Tests can add further callables. */
-  readonly endpoints: Record<string, Endpoint> = {...endpoints};
+  readonly dependencies: Dependencies & IntegrationDependencies;
 
   constructor() {
     const projectId = `demo-${createUuid()}`;
     const app = initializeApp({projectId}, projectId);
     this.dependencies = {
       ...createDependencies(app),
+      ...createIntegrationStandIns(),
       auth: adminAuth,
       clock: {getNowMs: () => this.nowMs},
       logger: {
@@ -63,9 +73,9 @@ export class HostedServer {
   /** Returns a client with the ID token of `uid`, or without a token. */
   createClient(uid?: string, sessionVersion?: number): HostedClient {
     const auth = uid ? {uid, token: {sessionVersion}} : undefined;
-    const callEndpoint = async (name: string, data: unknown) => {
+    const callEndpoint = async (name: CallableName, data: unknown) => {
       try {
-        return await this.endpoints[name]!(this.dependencies, {auth, data});
+        return await ENDPOINTS[name](this.dependencies, {auth, data});
       } catch (error) {
         throw error instanceof RequestError
           ? new ApiError(error.details.reason, error.message, error.details)

@@ -1,15 +1,18 @@
-import type {endpoints} from '../../functions/src/endpoints';
-import type {CallableRequest} from '../../lib/Domain/callables';
+import {
+  requestSchemas,
+  type CallableName,
+  type CallableRequest,
+} from '../../lib/Domain/callables';
 import {createUuid} from '../../lib/Domain/random';
 import {createRecoveryCode} from '../../lib/Domain/recoveryCode';
 import {hashSecret} from '../../lib/Domain/secrets';
 import type {SharedCounter} from './sharedCounter';
 
-export type EndpointName = keyof typeof endpoints;
+export const CALLABLE_NAMES = Object.keys(requestSchemas) as CallableName[];
 
 /** Returns a request per callable that passes its schema and refers to `shared`. */
 export function createValidRequests(shared: SharedCounter): {
-  [Name in EndpointName]: CallableRequest<Name> & object;
+  [Name in CallableName]: CallableRequest<Name> & object;
 } {
   const {counterId, editorToken: token} = shared;
   const {deviceId} = shared.viewer;
@@ -49,5 +52,8 @@ export function createValidRequests(shared: SharedCounter): {
     transferOwnership: {counterId, deviceId},
     leaveCounter: {counterId},
     updateMembership: {counterId, groupId: 'family', isMuted: true},
+    createApiKey: {label: 'Script', kind: 'personal'},
+    revokeApiKey: {keyId: 'key'},
+    verifyPurchase: {store: 'apple', token: 'test-receipt-1', isRestore: false},
   };
 }
