@@ -1,5 +1,7 @@
 import {build, type BuildOptions} from 'esbuild';
 import {rmSync} from 'node:fs';
+import path from 'node:path';
+import {buildPageAssets} from '../functions/scripts/buildPageAssets';
 import {resolveFromRoot, ROOT_DIRECTORY} from './paths';
 import {assertReleaseSources} from './releaseCheck';
 
@@ -17,6 +19,15 @@ export function createFunctionsBuildOptions(
     target: 'node20',
     external: ['firebase-admin', 'firebase-functions'],
     loader: {'.md': 'text', '.html': 'text', '.pem': 'text'},
+    plugins: [
+      {
+        name: 'page-assets',
+        setup: ({onEnd}) =>
+          onEnd(() =>
+            buildPageAssets(path.join(path.dirname(outputFile), 'public')),
+          ),
+      },
+    ],
     sourcemap: true,
     logLevel: 'warning',
   } satisfies BuildOptions;
