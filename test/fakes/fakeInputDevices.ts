@@ -11,10 +11,7 @@ export class FakeDateTimePicker {
   /** Props of the visible picker, or null while none is open. */
   openProps: DateTimePickerProps | null = null;
 
-  readonly PickerView = (props: DateTimePickerProps) => {
-    usePickerProps(this, props);
-    return null;
-  };
+  readonly PickerView = createPickerView(this);
 
   /** Confirms the open picker with `2027-06-12` or `15:00`. */
   confirmValue(value: string): void {
@@ -42,19 +39,19 @@ export class FakeDateTimePicker {
   }
 }
 
-function usePickerProps(
-  picker: FakeDateTimePicker,
-  props: DateTimePickerProps,
-) {
-  useEffect(() => {
-    if (!props.isVisible) {
-      return;
-    }
-    picker.openProps = props;
-    return () => {
-      picker.openProps = null;
-    };
-  }, [picker, props]);
+function createPickerView(picker: FakeDateTimePicker) {
+  return function PickerView(props: DateTimePickerProps) {
+    useEffect(() => {
+      if (!props.isVisible) {
+        return;
+      }
+      picker.openProps = props;
+      return () => {
+        picker.openProps = null;
+      };
+    }, [props]);
+    return null;
+  };
 }
 
 export class FakeQrScanner implements QrScanner {
@@ -79,10 +76,7 @@ export class FakeQrScanner implements QrScanner {
     return this.cameraStatus;
   }
 
-  readonly ScannerView = (props: QrScannerViewProps) => {
-    useScans(this.scans, props);
-    return null;
-  };
+  readonly ScannerView = createScannerView(this.scans);
 
   /** Holds a QR code in front of the active scanner. */
   fireScan(text: string): void {
@@ -93,12 +87,12 @@ export class FakeQrScanner implements QrScanner {
   }
 }
 
-function useScans(
-  scans: Emitter<string>,
-  {isActive, onScan}: QrScannerViewProps,
-) {
-  useEffect(
-    () => (isActive ? scans.subscribe(onScan) : undefined),
-    [scans, isActive, onScan],
-  );
+function createScannerView(scans: Emitter<string>) {
+  return function ScannerView({isActive, onScan}: QrScannerViewProps) {
+    useEffect(
+      () => (isActive ? scans.subscribe(onScan) : undefined),
+      [isActive, onScan],
+    );
+    return null;
+  };
 }

@@ -14,6 +14,7 @@ import {hashSecret} from '../../lib/Domain/secrets';
 import type {TestLogin} from '../fakes/onboarding';
 import {adminFirestore} from './admin';
 import {addTestCleanup} from './cleanup';
+import {recoverCorruptStreams} from './streamRecovery';
 
 export interface TestClient extends FirebaseClients {
   callFunction: CallFunction;
@@ -27,7 +28,10 @@ export interface TestDeviceOptions {
 }
 
 /** Returns signed-out Firebase clients, which are closed after the test. */
-export function createTestClient(urls = emulatorUrls): TestClient {
+export function createTestClient(
+  urls = emulatorUrls,
+  isConnected = () => true,
+): TestClient {
   const clients = createEmulatorClients(
     urls,
     inMemoryPersistence,
@@ -37,6 +41,7 @@ export function createTestClient(urls = emulatorUrls): TestClient {
     await terminate(clients.firestore);
     await deleteApp(clients.auth.app);
   });
+  recoverCorruptStreams(clients.firestore, isConnected);
   return {...clients, callFunction: createCallFunction(clients.functions)};
 }
 

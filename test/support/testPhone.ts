@@ -110,10 +110,13 @@ export abstract class TestPhone extends FakePlatform {
   }
 
   private createClient() {
-    return createTestClient({
-      ...emulatorUrls,
-      authOrigin: this.authProxy.origin,
-    });
+    return createTestClient(
+      {
+        ...emulatorUrls,
+        authOrigin: this.authProxy.origin,
+      },
+      () => this.connectivity.isConnected,
+    );
   }
 
   private launchApp(firebase: Services['firebase']): void {
