@@ -28,6 +28,9 @@ export async function startPreviewBundler(): Promise<RequestListener> {
     {watch: true},
   );
   addCleanup(end);
+  const handleRequest = middleware as (
+    ...args: [...Parameters<RequestListener>, () => void]
+  ) => void;
   return (request, response) =>
-    middleware(request, response, () => response.writeHead(404).end());
+    handleRequest(request, response, () => response.writeHead(404).end());
 }

@@ -56,10 +56,10 @@ async function startBackend(): Promise<LandingSettings> {
     isWatching: true,
     onLine: printEmulatorLine,
   });
-  addCleanup(startScheduleTimer());
   const testLogins = await loadTestLogins(
     resolveFromRoot('.emulator-data/test-logins.json'),
   );
+  addCleanup(startScheduleTimer());
   return {portOffset, testLogins};
 }
 

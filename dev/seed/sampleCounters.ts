@@ -1,5 +1,10 @@
 /** Sample data for the preview and the screenshots, created through the real callables. */
 import {doc, setDoc} from 'firebase/firestore';
+import type {Notice} from '../../functions/src/core/storedDocuments';
+import {
+  getEarliestDueAt,
+  isUpdate,
+} from '../../functions/src/notifications/noticeQueue';
 import type {Group} from '../../lib/Domain/documents';
 import {DAY_MS} from '../../lib/Domain/durations';
 import {createUuid} from '../../lib/Domain/random';
@@ -30,6 +35,19 @@ function backdateCountdown(counterId: string, dayCount: number) {
   return adminFirestore
     .doc(`counters/${counterId}`)
     .update({scheduledAt: Date.now() - dayCount * DAY_MS});
+}
+
+/** Drops the notices that seeding queued, which would all arrive at the first launch. */
+async function dropUpdateNotices(counterId: string) {
+  const counterRef = adminFirestore.doc(`counters/${counterId}`);
+  const queuedNotices: Notice[] = (await counterRef.get()).get(
+    'bookkeeping.notices',
+  );
+  const notices = queuedNotices.filter(({content}) => !isUpdate(content));
+  await counterRef.update({
+    'bookkeeping.notices': notices,
+    'bookkeeping.dueAt': getEarliestDueAt(notices),
+  });
 }
 
 async function createOwnedCounters(owner: TestDevice, timeZone: string) {
@@ -109,5 +127,6 @@ export async function createSampleCounters(timeZone = TEST_TIME_ZONE) {
   await applyDeltas(sam, guests, [1, 1, 1]);
   await applyDeltas(jon, guests, [1, -1, 1, 1]);
   await applyDeltas(mia, guests, [1, 1, 1]);
+  await Promise.all(Object.values(counterIds).map(dropUpdateNotices));
   return {sam, mia, jon, counterIds};
 }

@@ -8,7 +8,8 @@ body {
   background: #dce2ec;
   color: #111827;
   font:
-    15px/1.4 system-ui,
+    15px/1.4 -apple-system,
+    BlinkMacSystemFont,
     Roboto,
     sans-serif;
 }
