@@ -1,5 +1,6 @@
 /** Drives the Counter screen of a rendered phone. */
 import {fireEvent} from '@testing-library/react-native';
+import type {Role} from 'react-native';
 import {readCounter} from './admin';
 import {createDaysSinceCounter, createUpDownCounter} from './counterBuilders';
 import {renderApp, type RenderedPhone} from './renderApp';
@@ -10,7 +11,7 @@ import {waitUntil} from './waitUntil';
 export async function pressControl(
   {screen}: RenderedPhone,
   name: string | RegExp,
-  role: 'button' | 'tab' | 'radio' = 'button',
+  role: Role = 'button',
 ): Promise<void> {
   fireEvent.press(await screen.findByRole(role, {name}));
 }
