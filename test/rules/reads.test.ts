@@ -16,9 +16,9 @@ import {DAY_MS, HOUR_MS} from '../../lib/Domain/durations';
 import {FREE_HISTORY_DAYS} from '../../lib/Domain/limits';
 import {
   CALLER_NAMES,
+  COLLECTION_NAMES,
   createRulesEnvironment,
   isAllowed,
-  SEED_DOCUMENTS,
   type CallerName,
   type RulesEnvironment,
 } from './rulesEnvironment';
@@ -27,9 +27,6 @@ import {
 const OWNER_PHONES: CallerName[] = ['owner', 'staleSession'];
 const MEMBERS: CallerName[] = ['owner', 'editor', 'viewer', 'staleSession'];
 const FREE_HISTORY_START = Date.now() - FREE_HISTORY_DAYS * DAY_MS;
-const COLLECTION_NAMES = [
-  ...new Set(Object.keys(SEED_DOCUMENTS).map(path => path.split('/')[0]!)),
-];
 
 let rules: RulesEnvironment;
 

@@ -103,6 +103,10 @@ export const SEED_DOCUMENTS: Record<string, object> = {
   'rateLimits/key': {expiresAt: 1},
 };
 
+export const COLLECTION_NAMES = [
+  ...new Set(Object.keys(SEED_DOCUMENTS).map(path => path.split('/')[0]!)),
+];
+
 /** Resolves to false if the rules deny `request`. Rethrows any other error. */
 export async function isAllowed(request: Promise<unknown>): Promise<boolean> {
   try {
@@ -160,8 +164,8 @@ export async function createRulesEnvironment(): Promise<RulesEnvironment> {
   const environment = await initializeTestEnvironment({
     projectId: `demo-${createUuid()}`,
     firestore: {
-      host: emulatorUrls.firestoreHost,
-      port: emulatorUrls.firestorePort,
+      host: emulatorUrls.host,
+      port: emulatorUrls.ports.firestore,
       rules: readFileSync(resolveFromRoot('firestore.rules'), 'utf8'),
     },
   });

@@ -27,14 +27,15 @@ const ERROR_CODES: Record<ErrorReason, FunctionsErrorCode> = {
 
 /** An expected refusal, which is sent to the caller and never logged. */
 export class RequestError extends HttpsError {
-  declare readonly details: ErrorDetails;
+  override readonly details: ErrorDetails;
 
   constructor(
     reason: ErrorReason,
     message: string,
     details: Omit<ErrorDetails, 'reason'> = {},
   ) {
-    super(ERROR_CODES[reason], message, {...details, reason});
+    super(ERROR_CODES[reason], message);
+    this.details = {...details, reason};
   }
 }
 

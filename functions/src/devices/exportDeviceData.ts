@@ -14,7 +14,7 @@ import {createFieldError} from '../core/errors';
 export const EXPORT_PAGE_SIZE = 2000;
 
 /** Each exported collection, with the field that holds the device's ID. */
-const SOURCES = Object.entries({
+export const EXPORT_SOURCES = Object.entries({
   devices: 'id',
   groups: 'ownerDeviceId',
   counters: 'ownerDeviceId',
@@ -36,7 +36,7 @@ const OMITTED_FIELDS = [
   'bookkeeping',
 ];
 
-/** `{index in SOURCES}:{ID of the last exported document}` */
+/** `{index in EXPORT_SOURCES}:{ID of the last exported document}` */
 const CURSOR_PATTERN = /^(\d):((?!__.*__$)[\w-]+)$/;
 
 function parseCursor(cursor: string | null | undefined) {
@@ -78,7 +78,7 @@ export async function exportDeviceData(
   const collections: DataExportPage['collections'] = {};
   let remainingCount = EXPORT_PAGE_SIZE;
 
-  for (const [sourceIndex, [name, idField]] of SOURCES.entries()) {
+  for (const [sourceIndex, [name, idField]] of EXPORT_SOURCES.entries()) {
     if (sourceIndex < start.sourceIndex) {
       continue;
     }
