@@ -32,11 +32,13 @@ export function subscribeToCounter(
   database: Database,
   counterId: string,
   listener: (counter: Counter) => void,
+  onAccessDenied: () => void,
 ): Unsubscribe {
   return subscribeToDocument<Record<string, unknown>>(
     database,
     doc(database.firestore, 'counters', counterId),
     data => data && listener(pickCounterFields(data)),
+    onAccessDenied,
   );
 }
 

@@ -28,6 +28,7 @@ const LISTEN_OPTIONS = {includeMetadataChanges: true};
 function subscribeWithRetry(
   database: Database,
   openListener: OpenListener,
+  onAccessDenied?: () => void,
 ): Unsubscribe {
   let retryIndex = 0;
   let isFailed = false;
@@ -47,8 +48,11 @@ function subscribeWithRetry(
   }
 
   function handleError({code}: FirestoreError) {
-    // Lost access is no connection problem: the memberships listener reports it.
-    setFailed(code !== 'permission-denied');
+    const isAccessDenied = code === 'permission-denied';
+    setFailed(!isAccessDenied);
+    if (isAccessDenied) {
+      onAccessDenied?.();
+    }
     retryTimer = setTimeout(() => {
       closeListener = openListener(handleConfirmed, handleError);
     }, getBackoffDelayMs(retryIndex++));
@@ -101,22 +105,26 @@ export function subscribeToDocument<Data>(
   database: Database,
   reference: DocumentReference,
   listener: (data: Data | null) => void,
+  onAccessDenied?: () => void,
 ): Unsubscribe {
-  return subscribeWithRetry(database, (onConfirmed, onError) =>
-    onSnapshot(
-      reference,
-      LISTEN_OPTIONS,
-      snapshot => {
-        const {fromCache, hasPendingWrites} = snapshot.metadata;
-        if (!fromCache) {
-          onConfirmed();
-        }
-        if (!fromCache || hasPendingWrites) {
-          listener((snapshot.data() as Data | undefined) ?? null);
-        }
-      },
-      onError,
-    ),
+  return subscribeWithRetry(
+    database,
+    (onConfirmed, onError) =>
+      onSnapshot(
+        reference,
+        LISTEN_OPTIONS,
+        snapshot => {
+          const {fromCache, hasPendingWrites} = snapshot.metadata;
+          if (!fromCache) {
+            onConfirmed();
+          }
+          if (!fromCache || hasPendingWrites) {
+            listener((snapshot.data() as Data | undefined) ?? null);
+          }
+        },
+        onError,
+      ),
+    onAccessDenied,
   );
 }
 

@@ -41,6 +41,7 @@ function removeCounter(context: AppContext, counterId: string): void {
 function subscribeToRecord(
   context: AppContext,
   initialMembership: Membership,
+  onAccessDenied: () => void,
 ): CounterSubscription {
   const {database, stores} = context;
   const {counters} = stores;
@@ -73,6 +74,7 @@ function subscribeToRecord(
     database,
     counterId,
     handleCounter,
+    onAccessDenied,
   );
   return {
     updateMembership(nextMembership) {
@@ -115,7 +117,7 @@ export function startCounterSync(
     for (const membership of memberships) {
       const subscription =
         subscriptions.get(membership.counterId) ??
-        subscribeToRecord(context, membership);
+        subscribeToRecord(context, membership, recheckMemberships);
       subscriptions.set(membership.counterId, subscription);
       subscription.updateMembership(membership);
     }
@@ -133,12 +135,22 @@ export function startCounterSync(
     }
   }
 
-  const unsubscribe = subscribeToOwnMemberships(
-    context.database,
-    deviceId,
-    handleMemberships,
-    handleCacheState,
-  );
+  function subscribeToMemberships(): Unsubscribe {
+    return subscribeToOwnMemberships(
+      context.database,
+      deviceId,
+      handleMemberships,
+      handleCacheState,
+    );
+  }
+
+  // A denied counter listener suggests a removal, which only a server-confirmed list can prove.
+  function recheckMemberships() {
+    unsubscribe();
+    unsubscribe = subscribeToMemberships();
+  }
+
+  let unsubscribe = subscribeToMemberships();
   return () => {
     unsubscribe();
     subscriptions.forEach(subscription => subscription.unsubscribe());
