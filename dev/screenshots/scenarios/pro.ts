@@ -1,0 +1,107 @@
+import {
+  FREE_COUNTER_LIMIT,
+  MAX_API_KEY_LABEL_LENGTH,
+} from '../../../lib/Domain/limits';
+import {createUpDownCounter} from '../../../test/support/counterBuilders';
+import {createTestDevice, setPro} from '../../../test/support/testDevice';
+import type {ScenarioPhone, Scenarios} from '../scenario';
+
+function pressButton({page}: ScenarioPhone, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true}).last().click();
+}
+
+async function openFromSettings(phone: ScenarioPhone, name: string | RegExp) {
+  await phone.page.getByRole('tab', {name: 'Settings'}).click();
+  await pressButton(phone, name);
+}
+
+async function captureText(phone: ScenarioPhone, text: string, name: string) {
+  await phone.page.getByText(text).last().waitFor();
+  await phone.capture(name);
+}
+
+export default {
+  async limit(openPhone) {
+    const device = await createTestDevice();
+    for (let index = 0; index < FREE_COUNTER_LIMIT; index += 1) {
+      await createUpDownCounter(device);
+    }
+    const phone = await openPhone({device});
+    await pressButton(phone, 'New counter');
+    await phone.page.getByRole('textbox', {name: 'Name'}).fill('Eleventh');
+    await pressButton(phone, 'Save');
+    await captureText(phone, 'Unlock for', 'limit');
+  },
+
+  async purchase(openPhone) {
+    const phone = await openPhone({
+      device: await createTestDevice(),
+      setUp: ({billing}) => (billing.isAvailable = false),
+    });
+    await openFromSettings(phone, /^Countalong Pro/);
+    await captureText(phone, "Can't reach the store", 'store-unavailable');
+
+    await phone.control(({billing}) => {
+      billing.isAvailable = true;
+      billing.purchaseStatus = 'failed';
+    });
+    await pressButton(phone, 'Try again');
+    await pressButton(phone, /^Unlock for/);
+    await captureText(phone, "didn't go through", 'failed');
+
+    await phone.control(({billing}) => (billing.purchaseStatus = 'pending'));
+    await pressButton(phone, /^Unlock for/);
+    await captureText(phone, 'waiting for approval', 'pending');
+
+    await pressButton(phone, 'Restore purchase');
+    await captureText(phone, 'Nothing to restore', 'nothing-to-restore');
+
+    await phone.control(({billing}) => (billing.purchaseStatus = 'purchased'));
+    await pressButton(phone, /^Unlock for/);
+    await captureText(phone, 'Pro is yours', 'unlocked');
+    await pressButton(phone, 'Done');
+    await captureText(phone, 'Unlocked. Thank you!', 'settings-card');
+  },
+
+  async apiKeys(openPhone) {
+    const device = await createTestDevice({isPro: true});
+    const phone = await openPhone({device});
+    await openFromSettings(phone, 'API keys');
+    await captureText(phone, 'No API keys yet', 'keys-empty');
+
+    await pressButton(phone, 'New key');
+    await phone.page.getByRole('textbox', {name: 'Label'}).fill('Door sensor');
+    await phone.capture('key-label');
+    await pressButton(phone, 'Create key');
+    await captureText(phone, 'Your new key', 'key-created');
+    await pressButton(phone, 'Done');
+    await pressButton(phone, 'Close anyway');
+
+    const label = 'W'.repeat(MAX_API_KEY_LABEL_LENGTH);
+    await device.callFunction('createApiKey', {label});
+    await captureText(phone, label, 'keys');
+    await setPro(device.deviceId, false);
+    await captureText(phone, 'These keys are paused', 'keys-paused');
+    await pressButton(phone, 'Revoke Door sensor');
+    await captureText(phone, 'Keep it', 'key-revoke');
+  },
+
+  async apiKeysOffline(openPhone) {
+    const phone = await openPhone({
+      device: await createTestDevice(),
+      isOffline: true,
+    });
+    await openFromSettings(phone, 'API keys');
+    await captureText(phone, 'Your keys appear here', 'keys-offline');
+  },
+
+  async apiSheet(openPhone) {
+    const device = await createTestDevice();
+    await createUpDownCounter(device);
+    const phone = await openPhone({device});
+    await pressButton(phone, /^Push-ups/);
+    await pressButton(phone, 'More');
+    await phone.page.getByText('API details').click();
+    await captureText(phone, 'Counter ID', 'api-sheet');
+  },
+} satisfies Scenarios;

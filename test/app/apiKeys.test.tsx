@@ -1,0 +1,206 @@
+import {fireEvent} from '@testing-library/react-native';
+import {API_KEY_PLACEHOLDER} from '../../lib/Helpers/curlHelper';
+import {createApiClient, createRequestSender} from '../support/apiClient';
+import {addMember, createUpDownCounter} from '../support/counterBuilders';
+import {renderApp, type RenderedPhone} from '../support/renderApp';
+import {runCurlCommand} from '../support/shellCommand';
+import {createTestDevice, setPro, type TestDevice} from '../support/testDevice';
+import {waitUntil} from '../support/waitUntil';
+
+let device: TestDevice;
+let phone: RenderedPhone;
+
+beforeEach(async () => {
+  device = await createTestDevice({isPro: true});
+});
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await phone.screen.findByRole('button', {name}));
+}
+
+async function openApiKeys(planText = /^Unlocked/) {
+  phone = await renderApp({device});
+  fireEvent.press(await phone.screen.findByRole('tab', {name: 'Settings'}));
+  await phone.screen.findByText(planText);
+  await pressButton('API keys');
+}
+
+async function submitLabel(label: string) {
+  await pressButton('New key');
+  fireEvent.changeText(await phone.screen.findByLabelText('Label'), label);
+  await pressButton('Create key');
+}
+
+async function createAndCopyKey(): Promise<string> {
+  await submitLabel('Door sensor');
+  await pressButton('Copy key');
+  await pressButton('Done');
+  return phone.clipboard.text;
+}
+
+async function openApiSheet() {
+  phone = await renderApp({device});
+  await pressButton(/^Push-ups/);
+  await pressButton('More');
+  fireEvent.press(await phone.screen.findByText('API details'));
+}
+
+it('acceptance check 11: a POSTed delta updates the app, with source "api"', async () => {
+  const counterId = await createUpDownCounter(device, {startValue: 41});
+  await openApiKeys();
+  const apiKey = await createAndCopyKey();
+  await pressButton('Back');
+  fireEvent.press(await phone.screen.findByRole('tab', {name: 'Counters'}));
+  await pressButton(/^Push-ups, 41/);
+
+  await createRequestSender(apiKey)(
+    'POST',
+    `/v1/counters/${counterId}/changes`,
+    {body: {delta: 1}},
+  );
+
+  expect(await phone.screen.findByText('42')).toBeOnTheScreen();
+  expect(await phone.screen.findByText(/\bapi\b/i)).toBeOnTheScreen();
+});
+
+describe('the API keys screen', () => {
+  it('lists a new key by label and prefix, and no longer shows it whole', async () => {
+    await openApiKeys();
+
+    const apiKey = await createAndCopyKey();
+
+    await phone.screen.findByText('Door sensor');
+    expect(
+      phone.screen.getByText(new RegExp(`^${apiKey.slice(0, 8)}…`)),
+    ).toBeOnTheScreen();
+    await waitUntil(() => phone.screen.queryByText(apiKey) === null);
+  });
+
+  it('asks before closing a key that was not copied', async () => {
+    await openApiKeys();
+    await submitLabel('Door sensor');
+
+    await pressButton('Done');
+
+    expect(
+      await phone.screen.findByText('Close without copying?'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers a command that works with the new key', async () => {
+    await openApiKeys();
+    await submitLabel('Door sensor');
+
+    await pressButton('Copy command');
+
+    expect(await runCurlCommand(phone.clipboard.text)).toEqual({
+      counters: [],
+      nextCursor: null,
+    });
+  });
+
+  it('refuses a blank label beside the field', async () => {
+    await openApiKeys();
+
+    await submitLabel('  ');
+
+    expect(await phone.screen.findByText('Enter a name')).toBeOnTheScreen();
+  });
+
+  it('keeps the label when the phone is offline', async () => {
+    await openApiKeys();
+    await phone.goOffline();
+
+    await submitLabel('Door sensor');
+
+    await phone.screen.findByText("You're offline. Connect and try again.");
+    expect(phone.screen.getByDisplayValue('Door sensor')).toBeOnTheScreen();
+  });
+
+  it('revokes a key after confirmation', async () => {
+    const {sendRequest} = await createApiClient(device);
+    await openApiKeys();
+
+    await pressButton('Revoke Script');
+    await pressButton('Revoke key');
+
+    await phone.screen.findByText('No API keys yet');
+    expect((await sendRequest('GET', '/v1/counters')).status).toBe(401);
+  });
+
+  it('hides phone keys', async () => {
+    await createApiClient(device, 'phone');
+
+    await openApiKeys();
+
+    expect(await phone.screen.findByText('No API keys yet')).toBeOnTheScreen();
+  });
+
+  it('says that keys are paused after Pro has ended', async () => {
+    await createApiClient(device);
+    await openApiKeys();
+
+    await setPro(device.deviceId, false);
+
+    expect(
+      await phone.screen.findByText(/These keys are paused/),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the Pro prompt on the free plan, then continues with the label', async () => {
+    device = await createTestDevice();
+    await openApiKeys(/free counters used/);
+    await pressButton('New key');
+    await phone.screen.findByText('API keys come with Pro.');
+
+    await pressButton(/^Unlock for/);
+
+    expect(await phone.screen.findByLabelText('Label')).toBeOnTheScreen();
+  });
+});
+
+describe("a counter's API details", () => {
+  it('copies the counter ID', async () => {
+    const counterId = await createUpDownCounter(device);
+    await openApiSheet();
+
+    await pressButton('Copy counter ID');
+
+    expect(phone.clipboard.text).toBe(counterId);
+  });
+
+  async function runCopiedCommand() {
+    await pressButton('Copy command');
+    const {apiKey} = await createApiClient(device);
+    return runCurlCommand(
+      phone.clipboard.text.replace(API_KEY_PLACEHOLDER, apiKey),
+    );
+  }
+
+  it("copies a command that adds the counter's step", async () => {
+    await createUpDownCounter(device, {step: 5});
+    await openApiSheet();
+
+    expect(await runCopiedCommand()).toMatchObject({value: 5});
+  });
+
+  it('copies a command that resets the counter', async () => {
+    await createUpDownCounter(device);
+    await openApiSheet();
+
+    fireEvent.press(await phone.screen.findByRole('tab', {name: 'Reset'}));
+
+    expect(await runCopiedCommand()).toEqual({value: 0, version: 1});
+  });
+
+  it('gives a viewer a command that only reads', async () => {
+    const owner = await createTestDevice();
+    await addMember(owner, await createUpDownCounter(owner), device, 'viewer');
+    await openApiSheet();
+
+    expect(await runCopiedCommand()).toMatchObject({
+      role: 'viewer',
+      version: 0,
+    });
+  });
+});
