@@ -3,7 +3,7 @@ import {getFailureReason, type FailureReason} from '../Apis/apiError';
 import {SECOND_MS} from '../Domain/durations';
 import type {Receipt} from '../Platform/billing';
 import type {Unsubscribe} from '../Platform/system';
-import type {AccountState} from '../Stores/accountStore';
+import {selectIsPro} from '../Stores/accountStore';
 import {selectIsOnline} from '../Stores/systemStore';
 import {callServer, requireSession} from './actionService';
 import type {AppContext} from './appContext';
@@ -27,10 +27,6 @@ export type PurchaseOutcome =
   /** The store issued a receipt, but the server could not check it yet. */
   | 'unverified'
   | FailureReason;
-
-export function selectIsPro({device}: AccountState): boolean {
-  return device?.isPro ?? false;
-}
 
 async function verifyReceipt(
   context: AppContext,

@@ -3,6 +3,7 @@ import {API_KEY_PLACEHOLDER} from '../../lib/Helpers/curlHelper';
 import {createApiClient, createRequestSender} from '../support/apiClient';
 import {addMember, createUpDownCounter} from '../support/counterBuilders';
 import {renderApp, type RenderedPhone} from '../support/renderApp';
+import {pressControl} from '../support/screenActions';
 import {runCurlCommand} from '../support/shellCommand';
 import {createTestDevice, setPro, type TestDevice} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
@@ -14,34 +15,30 @@ beforeEach(async () => {
   device = await createTestDevice({isPro: true});
 });
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await phone.screen.findByRole('button', {name}));
-}
-
 async function openApiKeys(planText = /^Unlocked/) {
   phone = await renderApp({device});
-  fireEvent.press(await phone.screen.findByRole('tab', {name: 'Settings'}));
+  await pressControl(phone, 'Settings', 'tab');
   await phone.screen.findByText(planText);
-  await pressButton('API keys');
+  await pressControl(phone, 'API keys');
 }
 
 async function submitLabel(label: string) {
-  await pressButton('New key');
+  await pressControl(phone, 'New key');
   fireEvent.changeText(await phone.screen.findByLabelText('Label'), label);
-  await pressButton('Create key');
+  await pressControl(phone, 'Create key');
 }
 
 async function createAndCopyKey(): Promise<string> {
   await submitLabel('Door sensor');
-  await pressButton('Copy key');
-  await pressButton('Done');
+  await pressControl(phone, 'Copy key');
+  await pressControl(phone, 'Done');
   return phone.clipboard.text;
 }
 
 async function openApiSheet() {
   phone = await renderApp({device});
-  await pressButton(/^Push-ups/);
-  await pressButton('More');
+  await pressControl(phone, /^Push-ups/);
+  await pressControl(phone, 'More');
   fireEvent.press(await phone.screen.findByText('API details'));
 }
 
@@ -49,9 +46,9 @@ it('acceptance check 11: a POSTed delta updates the app, with source "api"', asy
   const counterId = await createUpDownCounter(device, {startValue: 41});
   await openApiKeys();
   const apiKey = await createAndCopyKey();
-  await pressButton('Back');
-  fireEvent.press(await phone.screen.findByRole('tab', {name: 'Counters'}));
-  await pressButton(/^Push-ups, 41/);
+  await pressControl(phone, 'Back');
+  await pressControl(phone, 'Counters', 'tab');
+  await pressControl(phone, /^Push-ups, 41/);
 
   await createRequestSender(apiKey)(
     'POST',
@@ -60,7 +57,7 @@ it('acceptance check 11: a POSTed delta updates the app, with source "api"', asy
   );
 
   expect(await phone.screen.findByText('42')).toBeOnTheScreen();
-  expect(await phone.screen.findByText(/\bapi\b/i)).toBeOnTheScreen();
+  expect(await phone.screen.findByText(/· API$/)).toBeOnTheScreen();
 });
 
 describe('the API keys screen', () => {
@@ -80,7 +77,7 @@ describe('the API keys screen', () => {
     await openApiKeys();
     await submitLabel('Door sensor');
 
-    await pressButton('Done');
+    await pressControl(phone, 'Done');
 
     expect(
       await phone.screen.findByText('Close without copying?'),
@@ -91,7 +88,7 @@ describe('the API keys screen', () => {
     await openApiKeys();
     await submitLabel('Door sensor');
 
-    await pressButton('Copy command');
+    await pressControl(phone, 'Copy command');
 
     expect(await runCurlCommand(phone.clipboard.text)).toEqual({
       counters: [],
@@ -121,8 +118,8 @@ describe('the API keys screen', () => {
     const {sendRequest} = await createApiClient(device);
     await openApiKeys();
 
-    await pressButton('Revoke Script');
-    await pressButton('Revoke key');
+    await pressControl(phone, 'Revoke Script');
+    await pressControl(phone, 'Revoke key');
 
     await phone.screen.findByText('No API keys yet');
     expect((await sendRequest('GET', '/v1/counters')).status).toBe(401);
@@ -150,10 +147,10 @@ describe('the API keys screen', () => {
   it('opens the Pro prompt on the free plan, then continues with the label', async () => {
     device = await createTestDevice();
     await openApiKeys(/free counters used/);
-    await pressButton('New key');
+    await pressControl(phone, 'New key');
     await phone.screen.findByText('API keys come with Pro.');
 
-    await pressButton(/^Unlock for/);
+    await pressControl(phone, /^Unlock for/);
 
     expect(await phone.screen.findByLabelText('Label')).toBeOnTheScreen();
   });
@@ -164,13 +161,13 @@ describe("a counter's API details", () => {
     const counterId = await createUpDownCounter(device);
     await openApiSheet();
 
-    await pressButton('Copy counter ID');
+    await pressControl(phone, 'Copy counter ID');
 
     expect(phone.clipboard.text).toBe(counterId);
   });
 
   async function runCopiedCommand() {
-    await pressButton('Copy command');
+    await pressControl(phone, 'Copy command');
     const {apiKey} = await createApiClient(device);
     return runCurlCommand(
       phone.clipboard.text.replace(API_KEY_PLACEHOLDER, apiKey),
@@ -188,7 +185,7 @@ describe("a counter's API details", () => {
     await createUpDownCounter(device);
     await openApiSheet();
 
-    fireEvent.press(await phone.screen.findByRole('tab', {name: 'Reset'}));
+    await pressControl(phone, 'Reset', 'tab');
 
     expect(await runCopiedCommand()).toEqual({value: 0, version: 1});
   });

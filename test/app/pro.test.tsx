@@ -6,6 +6,7 @@ import {createTestReceipt} from '../fakes/fakeBilling';
 import {readDocument, readDocuments} from '../support/admin';
 import {createUpDownCounter} from '../support/counterBuilders';
 import {renderApp, type RenderedPhone} from '../support/renderApp';
+import {pressControl} from '../support/screenActions';
 import {createTestDevice, type TestDevice} from '../support/testDevice';
 import type {PhoneOptions} from '../support/testPhone';
 import {waitUntil} from '../support/waitUntil';
@@ -19,14 +20,10 @@ beforeEach(async () => {
   device = await createTestDevice();
 });
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await phone.screen.findByRole('button', {name}));
-}
-
 async function openProScreen(setUp?: PhoneOptions['setUp']) {
   phone = await renderApp({device, setUp});
-  fireEvent.press(await phone.screen.findByRole('tab', {name: 'Settings'}));
-  await pressButton(/^Countalong Pro/);
+  await pressControl(phone, 'Settings', 'tab');
+  await pressControl(phone, /^Countalong Pro/);
 }
 
 async function readIsPro({deviceId} = device) {
@@ -43,12 +40,12 @@ describe('at the free counter limit', () => {
       await createUpDownCounter(device);
     }
     phone = await renderApp({device});
-    await pressButton('New counter');
+    await pressControl(phone, 'New counter');
     fireEvent.changeText(
       await phone.screen.findByLabelText('Name'),
       'Eleventh',
     );
-    await pressButton('Save');
+    await pressControl(phone, 'Save');
   });
 
   it('acceptance check 10: creating another counter opens the Pro prompt', async () => {
@@ -59,7 +56,7 @@ describe('at the free counter limit', () => {
   });
 
   it('creates and opens the counter after the purchase', async () => {
-    await pressButton(UNLOCK_LABEL);
+    await pressControl(phone, UNLOCK_LABEL);
 
     expect(await phone.screen.findByText('Activity')).toBeOnTheScreen();
     expect(await readCounters()).toContainEqual(
@@ -68,7 +65,7 @@ describe('at the free counter limit', () => {
   });
 
   it('returns to the filled form when the prompt is closed', async () => {
-    await pressButton('Close');
+    await pressControl(phone, 'Close');
 
     expect(await phone.screen.findByDisplayValue('Eleventh')).toBeOnTheScreen();
   });
@@ -78,7 +75,7 @@ it('shows the number of free counters used in Settings', async () => {
   await createUpDownCounter(device);
   phone = await renderApp({device});
 
-  fireEvent.press(await phone.screen.findByRole('tab', {name: 'Settings'}));
+  await pressControl(phone, 'Settings', 'tab');
 
   expect(
     await phone.screen.findByText('1 of 10 free counters used'),
@@ -97,7 +94,7 @@ describe('buying', () => {
   it('unlocks Pro and finishes the transaction', async () => {
     await openProScreen();
 
-    await pressButton(UNLOCK_LABEL);
+    await pressControl(phone, UNLOCK_LABEL);
 
     expect(
       await phone.screen.findByText('Pro is yours, for good.'),
@@ -111,7 +108,7 @@ describe('buying', () => {
       ({billing}) => (billing.getPurchaseStatus = cancelPurchase),
     );
 
-    await pressButton(UNLOCK_LABEL);
+    await pressControl(phone, UNLOCK_LABEL);
 
     await waitUntil(() => cancelPurchase.mock.calls.length > 0);
     await phone.screen.findByRole('button', {name: UNLOCK_LABEL, busy: false});
@@ -126,7 +123,7 @@ describe('buying', () => {
     async (status, message) => {
       await openProScreen(({billing}) => (billing.purchaseStatus = status));
 
-      await pressButton(UNLOCK_LABEL);
+      await pressControl(phone, UNLOCK_LABEL);
 
       expect(await phone.screen.findByText(message)).toBeOnTheScreen();
       expect(await readIsPro()).toBe(false);
@@ -138,7 +135,7 @@ describe('buying', () => {
     await phone.screen.findByText(/Can't reach the store/);
     phone.billing.isAvailable = true;
 
-    await pressButton('Try again');
+    await pressControl(phone, 'Try again');
 
     expect(await phone.screen.findByText(UNLOCK_LABEL)).toBeOnTheScreen();
   });
@@ -148,7 +145,7 @@ describe('buying', () => {
     await phone.screen.findByText(UNLOCK_LABEL);
     await phone.goOffline();
 
-    await pressButton(UNLOCK_LABEL);
+    await pressControl(phone, UNLOCK_LABEL);
 
     expect(
       await phone.screen.findByText("You're offline. Connect and try again."),
@@ -161,7 +158,7 @@ describe('purchase recovery', () => {
   it('completes an unverified purchase on the next launch', async () => {
     await openProScreen();
     const stopDropping = phone.network.dropRequests('verifyPurchase');
-    await pressButton(UNLOCK_LABEL);
+    await pressControl(phone, UNLOCK_LABEL);
     await phone.screen.findByText(/Your purchase is safe/);
     stopDropping();
 
@@ -173,7 +170,7 @@ describe('purchase recovery', () => {
 
   it('completes a pending purchase when the app returns to the foreground', async () => {
     await openProScreen(({billing}) => (billing.purchaseStatus = 'pending'));
-    await pressButton(UNLOCK_LABEL);
+    await pressControl(phone, UNLOCK_LABEL);
     await phone.screen.findByText(/waiting for approval/);
     phone.billing.ownedReceipt = createTestReceipt();
 
@@ -189,7 +186,7 @@ describe('restoring', () => {
   it('says when there is nothing to restore', async () => {
     await openProScreen();
 
-    await pressButton('Restore purchase');
+    await pressControl(phone, 'Restore purchase');
 
     expect(
       await phone.screen.findByText(/Nothing to restore/),
@@ -201,7 +198,7 @@ describe('restoring', () => {
       ({billing}) => (billing.ownedReceipt = createTestReceipt('refunded')),
     );
 
-    await pressButton('Restore purchase');
+    await pressControl(phone, 'Restore purchase');
 
     expect(
       await phone.screen.findByText('This purchase was refunded.'),
@@ -219,7 +216,7 @@ describe('restoring', () => {
     });
 
     it('does not move it on launch or with Unlock', async () => {
-      await pressButton(UNLOCK_LABEL);
+      await pressControl(phone, UNLOCK_LABEL);
 
       expect(
         await phone.screen.findByText(/in use elsewhere/),
@@ -228,7 +225,7 @@ describe('restoring', () => {
     });
 
     it('moves it with Restore', async () => {
-      await pressButton('Restore purchase');
+      await pressControl(phone, 'Restore purchase');
 
       expect(
         await phone.screen.findByText('Pro is yours, for good.'),

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
-import {selectIsPro} from '../../../lib/Services/purchaseService';
+import {selectIsPro} from '../../../lib/Stores/accountStore';
 import type {ScreenProps} from '../../../types/navigation';
 import {Button, HeroScreen} from '../../Controls';
 import {useIsPro} from '../../Hooks/storeHooks';

@@ -23,6 +23,8 @@ async function capturePage(phone: ScenarioPhone, url: string, name: string) {
   await phone.page.goto('about:blank');
   await phone.page.goto(url);
   await phone.page.getByRole('heading', {level: 1}).waitFor();
+  // The accessibility checks examine #root.
+  await phone.page.evaluate("document.body.id = 'root'");
   await phone.capture(name);
 }
 
