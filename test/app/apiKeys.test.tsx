@@ -2,8 +2,8 @@ import {fireEvent} from '@testing-library/react-native';
 import {API_KEY_PLACEHOLDER} from '../../lib/Helpers/curlHelper';
 import {createApiClient, createRequestSender} from '../support/apiClient';
 import {addMember, createUpDownCounter} from '../support/counterBuilders';
+import {pressControl, typeText} from '../support/counterScreen';
 import {renderApp, type RenderedPhone} from '../support/renderApp';
-import {pressControl} from '../support/screenActions';
 import {runCurlCommand} from '../support/shellCommand';
 import {createTestDevice, setPro, type TestDevice} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
@@ -24,7 +24,7 @@ async function openApiKeys(planText = /^Unlocked/) {
 
 async function submitLabel(label: string) {
   await pressControl(phone, 'New key');
-  fireEvent.changeText(await phone.screen.findByLabelText('Label'), label);
+  await typeText(phone, 'Label', label);
   await pressControl(phone, 'Create key');
 }
 

@@ -1,12 +1,11 @@
-import {fireEvent} from '@testing-library/react-native';
 import type {Counter} from '../../lib/Domain/counter';
 import type {Device} from '../../lib/Domain/documents';
 import {FREE_COUNTER_LIMIT} from '../../lib/Domain/limits';
 import {createTestReceipt} from '../fakes/fakeBilling';
 import {readDocument, readDocuments} from '../support/admin';
 import {createUpDownCounter} from '../support/counterBuilders';
+import {pressControl, typeText} from '../support/counterScreen';
 import {renderApp, type RenderedPhone} from '../support/renderApp';
-import {pressControl} from '../support/screenActions';
 import {createTestDevice, type TestDevice} from '../support/testDevice';
 import type {PhoneOptions} from '../support/testPhone';
 import {waitUntil} from '../support/waitUntil';
@@ -41,10 +40,7 @@ describe('at the free counter limit', () => {
     }
     phone = await renderApp({device});
     await pressControl(phone, 'New counter');
-    fireEvent.changeText(
-      await phone.screen.findByLabelText('Name'),
-      'Eleventh',
-    );
+    await typeText(phone, 'Name', 'Eleventh');
     await pressControl(phone, 'Save');
   });
 

@@ -1,7 +1,9 @@
 import axe from 'axe-core';
 import ICAL from 'ical.js';
+import decodeQrCode from 'jsqr';
 import {readFileSync} from 'node:fs';
 import type {BrowserContextOptions, Page, Request} from 'playwright-core';
+import {PNG} from 'pngjs';
 import {emulatorUrls} from '../../dev/environment';
 import {getInstant} from '../../lib/Domain/calendarDate';
 import {buildInviteLink} from '../../lib/Domain/inviteLink';
@@ -81,9 +83,7 @@ it('shows the owner, the role and the value of an up/down counter', async () => 
   expect(await page.getByRole('heading', {level: 1}).innerText()).toBe(
     'Mia invited you',
   );
-  expect(await page.getByRole('listitem').first().innerText()).toContain(
-    'Viewer',
-  );
+  expect(await page.getByText('You join as').innerText()).toContain('Viewer');
   expect(await readCard(page)).toContain('Push-ups 1,204');
 });
 
@@ -199,6 +199,22 @@ it.each([
 
   await page.waitForURL(storeUrl);
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(link);
+});
+
+it('shows the link as a QR code on a computer', async () => {
+  const page = await createPage({
+    viewport: {width: 1280, height: 900},
+    deviceScaleFactor: 2,
+  });
+  const {link} = await openInvite(await createCountdown(owner), page);
+
+  const {data, width, height} = PNG.sync.read(
+    await page.locator('#qr-code').screenshot(),
+  );
+
+  expect(decodeQrCode(new Uint8ClampedArray(data), width, height)?.data).toBe(
+    link,
+  );
 });
 
 it('says that a counter is full', async () => {

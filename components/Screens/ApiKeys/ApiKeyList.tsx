@@ -1,6 +1,7 @@
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faWifi} from '@fortawesome/free-solid-svg-icons/faWifi';
+import {StyleSheet} from 'react-native';
 import {getLocalDate} from '../../../lib/Domain/calendarDate';
 import type {ApiKey} from '../../../lib/Domain/documents';
 import {
@@ -12,6 +13,7 @@ import {revokeApiKey} from '../../../lib/Services/apiKeyService';
 import {copyText} from '../../../lib/Services/clipboardService';
 import {showProPrompt} from '../../../lib/Services/overlayService';
 import {
+  CodeBlock,
   EmptyState,
   IconButton,
   IconTile,
@@ -20,7 +22,6 @@ import {
   Notice,
   Section,
 } from '../../Controls';
-import {CodeBlock} from '../../Controls/CodeBlock';
 import {useIsOffline, useIsPro, useLocale} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 
@@ -39,6 +40,7 @@ export function ApiKeyList({keys}: Props) {
   if (!keys) {
     return isOffline ? (
       <EmptyState
+        style={styles.empty}
         icon={faWifi}
         title="You're offline"
         message="Your keys appear here once you're connected."
@@ -50,6 +52,7 @@ export function ApiKeyList({keys}: Props) {
   if (keys.length === 0) {
     return (
       <EmptyState
+        style={styles.empty}
         icon={faKey}
         title="No API keys yet"
         message={`A key lets a script, a smart button or another app read and change your counters.${isPro ? '' : ' Keys come with Pro.'}`}
@@ -103,3 +106,7 @@ export function ApiKeyList({keys}: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: {flexGrow: 1},
+});

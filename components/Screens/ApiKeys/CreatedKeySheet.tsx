@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {buildListCommand} from '../../../lib/Helpers/curlHelper';
 import {copyText} from '../../../lib/Services/clipboardService';
 import {showDialog} from '../../../lib/Services/overlayService';
-import {Button, Notice, Sheet} from '../../Controls';
-import {CodeBlock} from '../../Controls/CodeBlock';
+import {Button, CodeBlock, Notice, Sheet} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 
 interface Props {

@@ -7,8 +7,13 @@ import {
   listCurlExamples,
 } from '../../../lib/Helpers/curlHelper';
 import {copyText} from '../../../lib/Services/clipboardService';
-import {AppText, Button, SegmentedControl, Sheet} from '../../Controls';
-import {CodeBlock} from '../../Controls/CodeBlock';
+import {
+  AppText,
+  Button,
+  CodeBlock,
+  SegmentedControl,
+  Sheet,
+} from '../../Controls';
 import {useCounterEntry, useIsPro} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 

@@ -39,10 +39,6 @@ function renderJoinSection(settings: SiteSettings) {
   <section class="join">
     <p id="full-notice" class="notice">This counter is full for now. The invite still works once its owner makes room.</p>
     <a id="open-app" class="button primary">Open in Countalong</a>
-    <ul class="panel facts">
-      <li>${renderIcon(faEye)}You join as<b id="role" class="pill"></b></li>
-      <li>${renderIcon(faUserGroup)}Counting along<span id="member-count" class="secondary"></span></li>
-    </ul>
     <div class="panel install">
       <h2>New to Countalong?</h2>
       <ol>
@@ -51,6 +47,10 @@ function renderJoinSection(settings: SiteSettings) {
       </ol>
       ${renderStoreLinks(settings)}
     </div>
+    <ul class="panel facts">
+      <li>${renderIcon(faEye)}You join as<b id="role" class="pill"></b></li>
+      <li>${renderIcon(faUserGroup)}Counting along<span id="member-count" class="secondary"></span></li>
+    </ul>
     <div class="panel scan">
       <canvas id="qr-code" role="img" aria-label="QR code of this invite"></canvas>
       <div>

@@ -115,6 +115,11 @@
   color: var(--palette-dark);
 }
 
+@media (max-width: 370px) {
+  .button.on-gradient {
+    width: 100%;
+  }
+}
 @media (min-width: 880px) {
   .counter-card {
     grid-template-columns: minmax(0, 1fr);
