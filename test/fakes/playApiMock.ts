@@ -54,8 +54,10 @@ export async function startPlayApiMock() {
     rootUrl: await startLoopbackServer(app),
     fetchImplementation: fetch,
   });
+  const logger = {error: jest.fn()};
   return {
-    client: createPlayStoreClient(api),
+    client: createPlayStoreClient(api, logger),
+    logger,
     purchases,
     voidedTokens,
     failures,

@@ -1,11 +1,8 @@
-import {logger} from 'firebase-functions';
 import {startPlayApiMock} from '../fakes/playApiMock';
 
 let play: Awaited<ReturnType<typeof startPlayApiMock>>;
-const logError = jest.spyOn(logger, 'error').mockImplementation(() => {});
 
 beforeEach(async () => {
-  logError.mockClear();
   play = await startPlayApiMock();
 });
 
@@ -81,8 +78,8 @@ describe('checkReceipt', () => {
     expect(await play.client.checkReceipt(token)).toEqual({
       refusal: 'store_unavailable',
     });
-    expect(logError.mock.calls).toEqual([
-      ['Play Developer API request failed', {status: 401}],
+    expect(play.logger.error.mock.calls).toEqual([
+      ['play_request_failed', {status: 401}],
     ]);
   });
 });

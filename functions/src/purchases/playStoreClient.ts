@@ -1,9 +1,9 @@
 import type {androidpublisher_v3} from '@googleapis/androidpublisher';
-import {logger} from 'firebase-functions';
 import {
   APPLICATION_ID,
   PRO_PRODUCT_ID,
 } from '../../../lib/Domain/storeIdentifiers';
+import type {Logger} from '../core/logging';
 import type {
   PlayStoreClient,
   PurchaseStatus,
@@ -24,18 +24,22 @@ function createStatus(token: string, isRevoked: boolean): PurchaseStatus {
   };
 }
 
-function convertError({status}: {status?: number}): ReceiptCheck {
+function convertError(
+  logger: Logger,
+  {status}: {status?: number},
+): ReceiptCheck {
   if (status !== undefined && INVALID_TOKEN_STATUSES.includes(status)) {
     return {refusal: 'invalid_receipt'};
   }
   // The error itself holds the request URL, and so the purchase token.
-  logger.error('Play Developer API request failed', {status});
+  logger.error('play_request_failed', {status});
   return {refusal: 'store_unavailable'};
 }
 
-export function createPlayStoreClient({
-  purchases,
-}: androidpublisher_v3.Androidpublisher): PlayStoreClient {
+export function createPlayStoreClient(
+  {purchases}: androidpublisher_v3.Androidpublisher,
+  logger: Logger,
+): PlayStoreClient {
   async function checkToken(token: string): Promise<ReceiptCheck> {
     const parameters = {
       packageName: APPLICATION_ID,
@@ -65,7 +69,7 @@ export function createPlayStoreClient({
 
   return {
     checkReceipt: purchaseToken =>
-      checkToken(purchaseToken).catch(convertError),
+      checkToken(purchaseToken).catch(error => convertError(logger, error)),
 
     async listVoidedPurchases() {
       const statuses: PurchaseStatus[] = [];

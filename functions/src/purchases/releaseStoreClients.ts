@@ -1,4 +1,5 @@
 import {androidpublisher, auth} from '@googleapis/androidpublisher';
+import * as logger from 'firebase-functions/logger';
 import {APPLE_ROOT_FINGERPRINT, createAppStoreClient} from './appStoreClient';
 import {createPlayStoreClient} from './playStoreClient';
 import type {StoreClients} from './storeClients';
@@ -14,5 +15,6 @@ export const releaseStoreClients: StoreClients = {
       }),
       fetchImplementation: fetch,
     }),
+    logger,
   ),
 };
