@@ -16,28 +16,28 @@ function createGroups(sorts: Record<string, number>): Group[] {
 }
 
 describe('getSortChanges', () => {
-  it('returns only the groups that change index', () => {
+  test('returns only the groups that change index', () => {
     expect(getSortChanges(createGroups({a: 0, b: 1, c: 2}), 'c', 1)).toEqual(
       createGroups({c: 1, b: 2}),
     );
   });
 
-  it('separates groups with equal sort values', () => {
+  test('separates groups with equal sort values', () => {
     expect(getSortChanges(createGroups({a: 3, b: 3}), 'a', 1)).toEqual(
       createGroups({b: 0, a: 1}),
     );
   });
 });
 
-it('getNextSort follows the largest sort value after a deletion', () => {
+test('getNextSort follows the largest sort value after a deletion', () => {
   expect(getNextSort(createGroups({a: 0, c: 2}))).toBe(3);
 });
 
-it('getGroupName treats a deleted group as "Ungrouped"', () => {
+test('getGroupName treats a deleted group as "Ungrouped"', () => {
   expect(getGroupName(createGroups({a: 0}), 'deleted')).toBe('Ungrouped');
 });
 
-it.each([
+test.each([
   ['TEAM', true],
   ['ungrouped', true],
   ['Teams', false],

@@ -30,20 +30,26 @@ export const HomeRow = memo(function HomeRowView({
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <SwipeableRow itemId={counterId} actions={actions}>
-        <LiveCounterRow
-          counterId={counterId}
-          onPress={() => navigation.navigate('Counter', {counterId})}
-          onLongPress={() => onOpenSheet({kind: 'menu', counterId})}
-          accessibilityActions={actions.map(({label}) => ({
-            name: label,
-            label,
-          }))}
-          onAccessibilityAction={({nativeEvent}) =>
-            actions
-              .find(({label}) => label === nativeEvent.actionName)
-              ?.onPress()
-          }
-        />
+        {isRevealed => (
+          <LiveCounterRow
+            counterId={counterId}
+            onPress={() =>
+              !isRevealed && navigation.navigate('Counter', {counterId})
+            }
+            onLongPress={() =>
+              !isRevealed && onOpenSheet({kind: 'menu', counterId})
+            }
+            accessibilityActions={actions.map(({label}) => ({
+              name: label,
+              label,
+            }))}
+            onAccessibilityAction={({nativeEvent}) =>
+              actions
+                .find(({label}) => label === nativeEvent.actionName)
+                ?.onPress()
+            }
+          />
+        )}
       </SwipeableRow>
     </CardSegment>
   );

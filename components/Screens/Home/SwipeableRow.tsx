@@ -11,7 +11,8 @@ interface Props {
   /** Closes the row when the list recycles it for another item. */
   itemId: string;
   actions: MenuItem[];
-  children: ReactNode;
+  /** `isRevealed` is true from the start of a swipe until the row has closed. */
+  children(isRevealed: boolean): ReactNode;
 }
 
 const ACTION_WIDTH = 60;
@@ -62,7 +63,7 @@ export function SwipeableRow({itemId, actions, children}: Props) {
       onSwipeableOpenStartDrag={() => setIsRevealed(true, true)}
       onSwipeableClose={() => setIsRevealed(false, true)}
       childrenContainerStyle={styles.content}>
-      <View style={isRevealed && styles.inert}>{children}</View>
+      {children(isRevealed)}
     </Swipeable>
   );
 }
@@ -70,7 +71,6 @@ export function SwipeableRow({itemId, actions, children}: Props) {
 const useStyles = createThemedStyles(({colours}) =>
   StyleSheet.create({
     content: {backgroundColor: colours.surface},
-    inert: {pointerEvents: 'none'},
     actions: {flexDirection: 'row'},
     action: {
       flex: 1,

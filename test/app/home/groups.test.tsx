@@ -46,7 +46,7 @@ describe('creating a group', () => {
     return phone;
   }
 
-  it('stores the trimmed name after the other groups', async () => {
+  test('stores the trimmed name after the other groups', async () => {
     const phone = await openNewGroupSheet();
     await submitGroupName(phone, '  Garden 🌱 ');
     await phone.screen.findByText('Garden 🌱');
@@ -57,7 +57,7 @@ describe('creating a group', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['   ', 'Enter a name'],
     ['x'.repeat(MAX_GROUP_NAME_LENGTH + 1), 'Use 40 characters or fewer'],
     ['team', 'You already have a group with this name'],
@@ -70,7 +70,7 @@ describe('creating a group', () => {
     });
   });
 
-  it('explains that it needs a connection and keeps the text', async () => {
+  test('explains that it needs a connection and keeps the text', async () => {
     const phone = await openNewGroupSheet();
     phone.goOffline();
     await submitGroupName(phone, 'Garden');
@@ -82,7 +82,7 @@ describe('creating a group', () => {
     );
   });
 
-  it('refuses a group beyond MAX_GROUPS', async () => {
+  test('refuses a group beyond MAX_GROUPS', async () => {
     const device = await createTestDevice();
     await Promise.all(
       Array.from({length: MAX_GROUPS}, (_, index) =>
@@ -101,7 +101,7 @@ describe('creating a group', () => {
 });
 
 describe('editing groups', () => {
-  it('renames a group', async () => {
+  test('renames a group', async () => {
     const phone = await renderGroupedHome();
     await pressControl(phone, 'Groups');
     await pressControl(phone, 'Options for Team');
@@ -112,7 +112,7 @@ describe('editing groups', () => {
     expect(await readGroupNames(phone)).toEqual(['Office', 'Family']);
   });
 
-  it('reorders the sections of Home', async () => {
+  test('reorders the sections of Home', async () => {
     const phone = await renderGroupedHome();
     await pressControl(phone, 'Groups');
     await pressControl(phone, 'Move Family up');
@@ -125,7 +125,7 @@ describe('editing groups', () => {
     ]);
   });
 
-  it('moves the counters of a deleted group to "Ungrouped"', async () => {
+  test('moves the counters of a deleted group to "Ungrouped"', async () => {
     const phone = await renderGroupedHome();
     await pressControl(phone, 'Groups');
     await pressControl(phone, 'Options for Team');
@@ -140,7 +140,7 @@ describe('editing groups', () => {
 });
 
 describe('moving a counter', () => {
-  it('files it under the chosen group', async () => {
+  test('files it under the chosen group', async () => {
     const phone = await renderGroupedHome();
     await openRowMenu(phone, 'Laps');
     await pressControl(phone, 'Move');
@@ -153,7 +153,7 @@ describe('moving a counter', () => {
     ]);
   });
 
-  it("files a shared counter under a new group without changing its owner's", async () => {
+  test("files a shared counter under a new group without changing its owner's", async () => {
     const [owner, viewer] = await Promise.all([
       createTestDevice(),
       createTestDevice(),
@@ -177,7 +177,7 @@ describe('moving a counter', () => {
 });
 
 describe('a collapsed section', () => {
-  it('stays collapsed after a restart', async () => {
+  test('stays collapsed after a restart', async () => {
     const phone = await renderGroupedHome();
     await pressControl(phone, 'Team, 1');
     await waitUntil(() =>
@@ -190,7 +190,7 @@ describe('a collapsed section', () => {
     expect(queryRow(phone, 'Laps')).toBeNull();
   });
 
-  it('shows its counters again when it is expanded', async () => {
+  test('shows its counters again when it is expanded', async () => {
     const phone = await renderGroupedHome();
     await pressControl(phone, 'Team, 1');
     await pressControl(phone, 'Team, 1');

@@ -68,7 +68,7 @@ async function renderFailedTap() {
 }
 
 describe('a tally row', () => {
-  it('changes the value by the step in both directions', async () => {
+  test('changes the value by the step in both directions', async () => {
     const {phone, counterId} = await renderTally({step: 5});
     await pressControl(phone, 'Increase Laps');
     await pressControl(phone, 'Increase Laps');
@@ -81,19 +81,19 @@ describe('a tally row', () => {
     expect((await readCounter(counterId)).value).toBe(5);
   });
 
-  it('shows a change made elsewhere', async () => {
+  test('shows a change made elsewhere', async () => {
     const {phone, device, counterId} = await renderTally();
     await applyDeltas(device, counterId, [1204]);
     expect(await phone.screen.findByText('1,204')).toBeOnTheScreen();
   });
 
-  it('shows "Limit reached" at max', async () => {
+  test('shows "Limit reached" at max', async () => {
     const {phone} = await renderTally({max: 0});
     await pressControl(phone, 'Increase Laps');
     expect(await phone.screen.findByText('Limit reached')).toBeOnTheScreen();
   });
 
-  it('counts the unsent taps while offline', async () => {
+  test('counts the unsent taps while offline', async () => {
     const {phone} = await renderTally();
     phone.goOffline();
     await pressControl(phone, 'Increase Laps');
@@ -101,21 +101,21 @@ describe('a tally row', () => {
     expect(await phone.screen.findByText('2 taps to send')).toBeOnTheScreen();
   });
 
-  it('disables both buttons for a viewer', async () => {
+  test('disables both buttons for a viewer', async () => {
     const {screen} = await renderJoinedTally('viewer');
     expect(screen.getByRole('button', {name: 'Increase Laps'})).toBeDisabled();
     expect(screen.getByRole('button', {name: 'Decrease Laps'})).toBeDisabled();
     expect(screen.getByText('View only')).toBeOnTheScreen();
   });
 
-  it('sends a failed tap on Retry', async () => {
+  test('sends a failed tap on Retry', async () => {
     const {phone, counterId} = await renderFailedTap();
     await pressControl(phone, 'Retry');
     expect(await findRow(phone, 'Laps, 1')).toBeOnTheScreen();
     expect((await readCounter(counterId)).value).toBe(1);
   });
 
-  it('drops a failed tap on Discard', async () => {
+  test('drops a failed tap on Discard', async () => {
     const {phone} = await renderFailedTap();
     await pressControl(phone, 'Discard');
     expect(phone.screen.queryByRole('button', {name: 'Retry'})).toBeNull();
@@ -124,7 +124,7 @@ describe('a tally row', () => {
 });
 
 describe('row actions', () => {
-  it('deletes an owned counter from the menu after confirmation', async () => {
+  test('deletes an owned counter from the menu after confirmation', async () => {
     const {phone, counterId} = await renderTally();
     await openRowMenu(phone, 'Laps');
     await pressControl(phone, 'Delete');
@@ -134,7 +134,7 @@ describe('row actions', () => {
     expect((await readCounter(counterId)).deletedAt).not.toBeNull();
   });
 
-  it('lets a member leave from the menu', async () => {
+  test('lets a member leave from the menu', async () => {
     const phone = await renderJoinedTally('editor');
     await openRowMenu(phone, 'Laps');
     await pressControl(phone, 'Leave');
@@ -142,7 +142,7 @@ describe('row actions', () => {
     expect(await phone.screen.findByText('No counters yet')).toBeOnTheScreen();
   });
 
-  it('offers a member none of the owner actions', async () => {
+  test('offers a member none of the owner actions', async () => {
     const row = await findRow(await renderJoinedTally('editor'), 'Laps');
     expect(row.props.accessibilityActions).toMatchObject([
       {label: 'Move'},
@@ -150,7 +150,7 @@ describe('row actions', () => {
     ]);
   });
 
-  it('runs a screen reader action', async () => {
+  test('runs a screen reader action', async () => {
     const {phone} = await renderTally();
     fireEvent(await findRow(phone, 'Laps'), 'accessibilityAction', {
       nativeEvent: {actionName: 'Move'},
@@ -176,19 +176,19 @@ describe('date rows', () => {
     return phone;
   }
 
-  it('features the nearest countdown', async () => {
+  test('features the nearest countdown', async () => {
     const phone = await renderCountdowns();
     expect(queryRow(phone, 'Next up, Concert')).toBeOnTheScreen();
   });
 
-  it('features the following countdown once the nearest has passed', async () => {
+  test('features the following countdown once the nearest has passed', async () => {
     const phone = await renderCountdowns();
     phone.clock.advanceBy(2 * DAY_MS);
     phone.lifecycle.resumeApp();
     expect(await findRow(phone, 'Next up, Trip')).toBeOnTheScreen();
   });
 
-  it('moves a passed event to the end of its section', async () => {
+  test('moves a passed event to the end of its section', async () => {
     const phone = await renderCountdowns();
     phone.clock.advanceBy(2 * DAY_MS);
     phone.lifecycle.resumeApp();
@@ -199,7 +199,7 @@ describe('date rows', () => {
     ]);
   });
 
-  it('advances a streak across midnight', async () => {
+  test('advances a streak across midnight', async () => {
     const device = await createTestDevice();
     const startAt = getLocalDate({days: -12});
     await createDaysSinceCounter(device, {name: 'No sugar', startAt});

@@ -8,7 +8,7 @@ import {findRow} from './homeQueries';
 const OFFLINE_MESSAGE = "You're offline. Taps are saved and sent later.";
 
 describe('an empty Home', () => {
-  it('opens the counter form from Create', async () => {
+  test('opens the counter form from Create', async () => {
     const phone = await renderApp({device: await createTestDevice()});
     await pressControl(phone, 'Create');
     expect(
@@ -16,7 +16,7 @@ describe('an empty Home', () => {
     ).toBeOnTheScreen();
   });
 
-  it('opens a pasted invite', async () => {
+  test('opens a pasted invite', async () => {
     const [owner, device] = await Promise.all([
       createTestDevice({displayName: 'Mia'}),
       createTestDevice(),
@@ -32,7 +32,7 @@ describe('an empty Home', () => {
     expect(await phone.screen.findByText('Mia invited you')).toBeOnTheScreen();
   });
 
-  it('opens the Join tab from Scan', async () => {
+  test('opens the Join tab from Scan', async () => {
     const phone = await renderApp({device: await createTestDevice()});
     await pressControl(phone, 'Scan an invite');
     expect(
@@ -42,7 +42,7 @@ describe('an empty Home', () => {
 });
 
 describe('connection states', () => {
-  it('shows the banner only while offline', async () => {
+  test('shows the banner only while offline', async () => {
     const phone = await renderApp({device: await createTestDevice()});
     await phone.screen.findByText('No counters yet');
     expect(phone.screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
@@ -53,7 +53,7 @@ describe('connection states', () => {
     await waitUntil(() => phone.screen.queryByText(OFFLINE_MESSAGE) === null);
   });
 
-  it('does not claim to be empty while counters load', async () => {
+  test('does not claim to be empty while counters load', async () => {
     const device = await createTestDevice();
     await createUpDownCounter(device, {name: 'Laps'});
     const phone = await renderApp({device});
@@ -62,7 +62,7 @@ describe('connection states', () => {
     expect(await findRow(phone, 'Laps')).toBeOnTheScreen();
   });
 
-  it('shows cached counters on an offline launch', async () => {
+  test('shows cached counters on an offline launch', async () => {
     const device = await createTestDevice();
     await createUpDownCounter(device, {name: 'Laps', startValue: 7});
     const phone = await renderApp({device});
@@ -74,7 +74,7 @@ describe('connection states', () => {
 });
 
 describe('the tab bar', () => {
-  it.each(['Calendar', 'Join', 'Settings'])('opens %s', async name => {
+  test.each(['Calendar', 'Join', 'Settings'])('opens %s', async name => {
     const phone = await renderApp({device: await createTestDevice()});
     await pressControl(phone, name, 'tab');
     expect(

@@ -50,12 +50,12 @@ function createNames(count: number): string[] {
 afterEach(() => jest.restoreAllMocks());
 
 describe('with 500 counters', () => {
-  it('mounts only the rows near the screen', async () => {
+  test('mounts only the rows near the screen', async () => {
     const {screen} = await renderCachedCounters(createNames(500));
     expect(screen.getAllByTestId(/^home-value-/).length).toBeLessThan(40);
   });
 
-  it('re-renders one row for a tap', async () => {
+  test('re-renders one row for a tap', async () => {
     const phone = await renderCachedCounters(createNames(500));
     await findRow(phone, 'Tally 8');
     const button = phone.screen.getByRole('button', {name: 'Increase Tally 1'});
@@ -80,23 +80,23 @@ describe('search', () => {
     return phone;
   }
 
-  it('is absent from a short list', async () => {
+  test('is absent from a short list', async () => {
     const {screen} = await renderCachedCounters(createNames(7));
     expect(screen.queryByLabelText('Search counters')).toBeNull();
   });
 
-  it('finds a counter in a collapsed section, ignoring case and accents', async () => {
+  test('finds a counter in a collapsed section, ignoring case and accents', async () => {
     const phone = await searchCounters(' CAFE ');
     expect(await findRow(phone, 'Café visits')).toBeOnTheScreen();
     expect(queryRow(phone, 'Tally 0')).toBeNull();
   });
 
-  it('says when nothing matches', async () => {
+  test('says when nothing matches', async () => {
     const {screen} = await searchCounters('zebra');
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
 
-  it('restores the sections when it is cleared', async () => {
+  test('restores the sections when it is cleared', async () => {
     const phone = await searchCounters('zebra');
     await pressControl(phone, 'Clear search');
     expect(
