@@ -1,12 +1,21 @@
 import type {Page} from 'playwright-core';
 import {MAX_VALUE} from '../../../lib/Domain/limits';
-import {addMember, createCountdown, createDaysSinceCounter, createUpDownCounter, getLocalDate, getLocalDateTime} from '../../../test/support/counterBuilders';
+import {
+  addMember,
+  createCountdown,
+  createDaysSinceCounter,
+  createUpDownCounter,
+  getLocalDate,
+  getLocalDateTime,
+} from '../../../test/support/counterBuilders';
 import {createTestDevice} from '../../../test/support/testDevice';
 import {createGroup} from '../../../test/support/groupBuilders';
+import {dragElement} from '../../../test/support/browser/gestures';
 import {createSampleCounters} from '../../seed/sampleCounters';
 import type {Scenarios} from '../scenario';
 
-const LONGEST_NAME = 'Visitors to the north entrance of the summer garden festival';
+const LONGEST_NAME =
+  'Visitors to the north entrance of the summer garden festival';
 
 function getRow(page: Page, name: string) {
   return page.getByRole('button', {name: new RegExp(`^${name},`)});
@@ -48,27 +57,46 @@ export default {
     await capture('group-picker');
     await pressButton(page, 'Close');
 
-    await getRow(page, 'Guests in').hover();
-    await page.mouse.down();
-    await page.mouse.move(0, (await getRow(page, 'Guests in').boundingBox())!.y + 30, {steps: 10});
-    await page.mouse.up();
+    await dragElement(getRow(page, 'Guests in'), -100, 0);
     await capture('row-swiped');
     await pressButton(page, 'Delete');
     await capture('delete-dialog');
     await pressButton(page, 'Keep it');
 
     await control(({connectivity}) => connectivity.setConnected(false));
-    await page.getByRole('button', {name: 'Decrease Coffee bags'}).click({clickCount: 8});
+    await page
+      .getByRole('button', {name: 'Decrease Coffee bags'})
+      .click({clickCount: 8});
     await capture('offline-limit-reached');
   },
 
   async extremes(openPhone) {
-    const [sam, mia] = await Promise.all([createTestDevice({isPro: true}), createTestDevice()]);
+    const [sam, mia] = await Promise.all([
+      createTestDevice({isPro: true}),
+      createTestDevice(),
+    ]);
     await createGroup(sam, 'Everything for the summer garden party 2');
-    await createCountdown(sam, {name: LONGEST_NAME, colour: 'amber', background: 'blossoms', targetLocalDateTime: getLocalDateTime({years: 100})});
-    await createUpDownCounter(sam, {name: LONGEST_NAME, startValue: -MAX_VALUE});
-    await createUpDownCounter(sam, {name: 'Steps', colour: 'orange', startValue: 12_480});
-    await addMember(mia, await createUpDownCounter(mia, {name: 'Score', colour: 'slate'}), sam, 'viewer');
+    await createCountdown(sam, {
+      name: LONGEST_NAME,
+      colour: 'amber',
+      background: 'blossoms',
+      targetLocalDateTime: getLocalDateTime({years: 100}),
+    });
+    await createUpDownCounter(sam, {
+      name: LONGEST_NAME,
+      startValue: -MAX_VALUE,
+    });
+    await createUpDownCounter(sam, {
+      name: 'Steps',
+      colour: 'orange',
+      startValue: 12_480,
+    });
+    await addMember(
+      mia,
+      await createUpDownCounter(mia, {name: 'Score', colour: 'slate'}),
+      sam,
+      'viewer',
+    );
     await createDaysSinceCounter(sam, {startAt: '1900-01-01'});
     const {page, capture} = await openPhone({device: sam});
     await getRow(page, 'Score').waitFor();
@@ -79,8 +107,21 @@ export default {
 
   async search(openPhone) {
     const {sam} = await createSampleCounters();
-    await createCountdown(sam, {name: 'Launch day', colour: 'violet', icon: 'rocket', background: 'stars', isAllDay: true, targetLocalDateTime: `${getLocalDate({})}T00:00`});
-    await createCountdown(sam, {name: 'Book club', colour: 'orange', icon: 'book', recurrence: 'monthly', targetLocalDateTime: getLocalDateTime({hours: -2})});
+    await createCountdown(sam, {
+      name: 'Launch day',
+      colour: 'violet',
+      icon: 'rocket',
+      background: 'stars',
+      isAllDay: true,
+      targetLocalDateTime: `${getLocalDate({})}T00:00`,
+    });
+    await createCountdown(sam, {
+      name: 'Book club',
+      colour: 'orange',
+      icon: 'book',
+      recurrence: 'monthly',
+      targetLocalDateTime: getLocalDateTime({hours: -2}),
+    });
     const {page, capture} = await openPhone({device: sam});
     const searchField = page.getByRole('textbox', {name: 'Search counters'});
     await searchField.waitFor();

@@ -5,7 +5,7 @@ import {readDocuments} from '../../support/admin';
 import {addMember, createUpDownCounter} from '../../support/counterBuilders';
 import {createGroup} from '../../support/groupBuilders';
 import {renderApp, type RenderedPhone} from '../../support/renderApp';
-import {pressControl} from '../../support/screenActions';
+import {pressControl} from '../../support/counterScreen';
 import {createTestDevice} from '../../support/testDevice';
 import {waitUntil} from '../../support/waitUntil';
 import {findRow, listVisibleNames, openRowMenu, queryRow} from './homeQueries';

@@ -12,7 +12,7 @@ import {
   getLocalDateTime,
 } from '../../support/counterBuilders';
 import {renderApp} from '../../support/renderApp';
-import {pressControl} from '../../support/screenActions';
+import {pressControl} from '../../support/counterScreen';
 import {createTestDevice} from '../../support/testDevice';
 import {waitUntil} from '../../support/waitUntil';
 import {findRow, listVisibleNames, openRowMenu, queryRow} from './homeQueries';

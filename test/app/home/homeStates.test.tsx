@@ -1,6 +1,6 @@
 import {createUpDownCounter} from '../../support/counterBuilders';
 import {renderApp} from '../../support/renderApp';
-import {pressControl} from '../../support/screenActions';
+import {pressControl} from '../../support/counterScreen';
 import {createTestDevice} from '../../support/testDevice';
 import {waitUntil} from '../../support/waitUntil';
 import {findRow} from './homeQueries';

@@ -5,7 +5,7 @@ import {createStores} from '../../../lib/Stores/stores';
 import {readCounter} from '../../support/admin';
 import {createUpDownCounter} from '../../support/counterBuilders';
 import {renderApp} from '../../support/renderApp';
-import {pressControl} from '../../support/screenActions';
+import {pressControl} from '../../support/counterScreen';
 import {createTestDevice} from '../../support/testDevice';
 import {findRow, queryRow} from './homeQueries';
 

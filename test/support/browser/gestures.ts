@@ -1,0 +1,15 @@
+import type {Locator} from 'playwright-core';
+
+/** Presses the centre of `element`, moves by the given distances in points, and releases. */
+export async function dragElement(
+  element: Locator,
+  deltaX: number,
+  deltaY: number,
+): Promise<void> {
+  const {mouse} = element.page();
+  await element.hover();
+  const {x, y, width, height} = (await element.boundingBox())!;
+  await mouse.down();
+  await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, {steps: 8});
+  await mouse.up();
+}
