@@ -8,7 +8,7 @@ function readSettingsFile(fileName) {
   return existsSync(filePath) ? readFileSync(filePath, 'utf8') : '';
 }
 
-/** Babel inlines the `@env` settings, which Metro's cache key does not otherwise cover. */
+/** Metro's cache key covers neither Babel's options nor the `@env` settings that it inlines. */
 function hashSettings() {
   const names = [
     ...readSettingsFile('sample.env').match(/^\w+(?==)/gm),
@@ -17,6 +17,7 @@ function hashSettings() {
   ];
   return createHash('sha256')
     .update(readSettingsFile('.env'))
+    .update(readSettingsFile('babel.config.js'))
     .update(JSON.stringify(names.map(name => process.env[name])))
     .digest('hex');
 }
