@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@fortawesome/react-native-fontawesome',
   '@noble',
+  '@notifee',
   'jose',
 ];
 

@@ -1,13 +1,10 @@
 /** Sample data for the preview and the screenshots, created through the real callables. */
-import {doc, setDoc} from 'firebase/firestore';
 import type {Notice} from '../../functions/src/core/storedDocuments';
 import {
   getEarliestDueAt,
   isUpdate,
 } from '../../functions/src/notifications/noticeQueue';
-import type {Group} from '../../lib/Domain/documents';
 import {DAY_MS} from '../../lib/Domain/durations';
-import {createUuid} from '../../lib/Domain/random';
 import {
   addMember,
   applyDeltas,
@@ -17,18 +14,9 @@ import {
   getLocalDate,
   TEST_TIME_ZONE,
 } from '../../test/support/counterBuilders';
+import {createGroup} from '../../test/support/groupBuilders';
 import {createTestDevice, type TestDevice} from '../../test/support/testDevice';
 import {adminFirestore} from '../emulatorAdmin';
-
-async function createGroup(
-  {firestore, deviceId}: TestDevice,
-  name: string,
-  sort: number,
-) {
-  const group: Group = {id: createUuid(), ownerDeviceId: deviceId, name, sort};
-  await setDoc(doc(firestore, 'groups', group.id), group);
-  return group.id;
-}
 
 /** No callable can set `scheduledAt`, from which a countdown's progress ring fills. */
 function backdateCountdown(counterId: string, dayCount: number) {
@@ -64,7 +52,6 @@ async function createOwnedCounters(owner: TestDevice, timeZone: string) {
     guests: await createUpDownCounter(owner, {
       name: 'Guests in',
       icon: 'door-open',
-      startValue: 140,
       min: 0,
       target: 200,
       groupId: teamId,
@@ -97,7 +84,6 @@ async function createOwnedCounters(owner: TestDevice, timeZone: string) {
     pushUps: await createUpDownCounter(owner, {
       colour: 'violet',
       icon: 'dumbbell',
-      startValue: 580,
       step: 10,
       target: 1000,
       groupId: personalId,
@@ -122,9 +108,9 @@ export async function createSampleCounters(timeZone = TEST_TIME_ZONE) {
   await addMember(sam, guests, jon);
   await backdateCountdown(wedding, 110);
   await backdateCountdown(trip, 40);
-  await applyDeltas(sam, pushUps, [20, 10, 30]);
+  await applyDeltas(sam, pushUps, [580, 20, 10, 30]);
   await applyDeltas(mia, coffee, [-1, -1]);
-  await applyDeltas(sam, guests, [1, 1, 1]);
+  await applyDeltas(sam, guests, [140, 1, 1, 1]);
   await applyDeltas(jon, guests, [1, -1, 1, 1]);
   await applyDeltas(mia, guests, [1, 1, 1]);
   await Promise.all(Object.values(counterIds).map(dropUpdateNotices));
