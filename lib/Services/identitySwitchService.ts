@@ -26,7 +26,7 @@ export function describeSwitchLoss(context: AppContext): string | null {
   const list = possessions.join(', ').replace(/, (?!.*, )/, ' and ');
   const unsentWarning = ` ${formatCount(unsentCount, 'unsent change', locale)} will be lost.`;
   return (
-    `This phone has ${list}. Nothing is merged: only this phone's current code brings that back.` +
+    `This phone has ${list}, which won't carry over. To switch back later, you need this phone's current code.` +
     (unsentCount > 0 ? unsentWarning : '')
   );
 }
@@ -40,7 +40,7 @@ export async function confirmSwitch(context: AppContext): Promise<boolean> {
       title: 'Replace what is on this phone?',
       message,
       confirmLabel: 'Replace',
-      cancelLabel: 'Cancel',
+      cancelLabel: 'Keep what is here',
       isDestructive: true,
     })
   );

@@ -2,6 +2,7 @@
 import {signOutUser} from '../Apis/identityApi';
 import type {Device} from '../Domain/documents';
 import type {SignOutNotice} from '../Stores/sessionStore';
+import {requestSignIn} from './actionService';
 import type {AppContext} from './appContext';
 import {removeSupersededCodes} from './keychainService';
 
@@ -13,6 +14,25 @@ export function enqueueIdentityTask<Result>(
   const result = stores.session.getState().lastIdentityTask.then(task);
   stores.session.setState({lastIdentityTask: result.catch(() => {})});
   return result;
+}
+
+/**
+ * Runs `task` with the device tasks stopped, so that nothing is sent with the
+ * wrong token. After a failure, the session service finds out what is valid.
+ */
+export function changeIdentity(
+  context: AppContext,
+  task: () => Promise<void>,
+): Promise<void> {
+  return enqueueIdentityTask(context, async () => {
+    context.stores.session.setState({status: 'connecting'});
+    try {
+      await task();
+    } catch (error) {
+      requestSignIn(context);
+      throw error;
+    }
+  });
 }
 
 export function countUnsentOperations({stores}: AppContext): number {

@@ -3,13 +3,12 @@ import {fetchDevice} from '../Apis/identityApi';
 import type {DataExportPage} from '../Domain/callables';
 import {
   callServer,
-  requestSignIn,
   requireSession,
   runAction,
   type ActionResult,
 } from './actionService';
 import type {AppContext} from './appContext';
-import {endSession, enqueueIdentityTask} from './localIdentityService';
+import {changeIdentity, endSession} from './localIdentityService';
 import {showToast} from './overlayService';
 
 export function saveDisplayName(
@@ -79,7 +78,6 @@ async function eraseIdentity(
   } catch (error) {
     // A lost response follows an erasure that did happen; the device document tells.
     if (!(await isDeviceErased(context, deviceId))) {
-      requestSignIn(context);
       throw error;
     }
   }
@@ -93,6 +91,6 @@ export function deletePersonalData(
 ): Promise<ActionResult<void>> {
   return runAction(context, async () => {
     const deviceId = await requireSession(context);
-    await enqueueIdentityTask(context, () => eraseIdentity(context, deviceId));
+    await changeIdentity(context, () => eraseIdentity(context, deviceId));
   });
 }

@@ -3,11 +3,11 @@ import {ApiError} from '../Apis/apiError';
 import type {Device} from '../Domain/documents';
 import {createRecoveryCode} from '../Domain/recoveryCode';
 import {hashSecret} from '../Domain/secrets';
-import {requestSignIn, requireSession} from './actionService';
+import {requireSession} from './actionService';
 import type {AppContext} from './appContext';
 import {confirmSwitch} from './identitySwitchService';
 import {appendCode} from './keychainService';
-import {adoptDevice, enqueueIdentityTask} from './localIdentityService';
+import {adoptDevice, changeIdentity} from './localIdentityService';
 import {showToast} from './overlayService';
 import {
   fetchRestoreToken,
@@ -21,17 +21,6 @@ export function dismissRecoveryCard({stores}: AppContext): void {
 
 export function isOwnRecoveryCode({stores}: AppContext, code: string): boolean {
   return stores.account.getState().device?.secretHash === hashSecret(code);
-}
-
-/** After a failure, the session service finds out which of the stored codes is valid. */
-function changeIdentity(
-  context: AppContext,
-  task: () => Promise<void>,
-): Promise<void> {
-  return enqueueIdentityTask(context, task).catch(error => {
-    requestSignIn(context);
-    throw error;
-  });
 }
 
 /** Signs in as the identity of `code`. Resolves to false if the user keeps the current one. */
@@ -48,8 +37,6 @@ export async function restoreIdentity(
   }
   await changeIdentity(context, async () => {
     await appendCode(context, code);
-    // Stops the device tasks, which must not send the old queue as the new identity.
-    context.stores.session.setState({status: 'connecting'});
     await adoptDevice(context, await signInAsDevice(context, customToken));
     dismissRecoveryCard(context);
   });

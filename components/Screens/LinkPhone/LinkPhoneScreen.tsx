@@ -13,7 +13,7 @@ export function LinkPhoneScreen() {
     ({device}) => device?.secretHash,
   );
   return (
-    <StackScreen title="Use on another phone" onBack={navigation.goBack}>
+    <StackScreen title="Another phone" onBack={navigation.goBack}>
       {secretHash ? (
         <>
           <StoredRecoveryCode secretHash={secretHash} />

@@ -1,10 +1,10 @@
 import {faCopy} from '@fortawesome/free-solid-svg-icons/faCopy';
-import {Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {formatRecoveryCode} from '../../../lib/Domain/recoveryCode';
 import {showToast} from '../../../lib/Services/overlayService';
 import {dismissRecoveryCard} from '../../../lib/Services/recoveryService';
-import {RADII} from '../../../styles';
+import {MONOSPACE_FONT_FAMILY, RADII} from '../../../styles';
 import {AppText, Button, Card} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 
@@ -50,7 +50,7 @@ export function RecoveryCodeView({code}: Props) {
 const styles = StyleSheet.create({
   qrCode: {alignSelf: 'center', overflow: 'hidden', borderRadius: RADII.field},
   code: {
-    fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
+    fontFamily: MONOSPACE_FONT_FAMILY,
     letterSpacing: 0.5,
   },
 });

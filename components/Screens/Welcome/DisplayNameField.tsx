@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {MAX_DISPLAY_NAME_LENGTH} from '../../../lib/Domain/limits';
 import {TextField} from '../../Controls';
 import type {DisplayNameForm} from './useDisplayNameForm';
@@ -10,6 +11,7 @@ interface Props {
 export function DisplayNameField({form, isFocusedOnMount}: Props) {
   return (
     <TextField
+      containerStyle={styles.field}
       label="What should people call you?"
       placeholder="Your name or a nickname"
       hint="Shown next to the changes you make."
@@ -25,3 +27,7 @@ export function DisplayNameField({form, isFocusedOnMount}: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  field: {marginTop: 8},
+});

@@ -27,7 +27,7 @@ export function NotificationPromptScreen() {
             <Icon icon={faBell} size={80} color={GRADIENT_COLOURS.gold} />
           }
           title="Don't miss the moment"
-          message="Hear about it when the day comes or a streak grows."
+          message="Get a nudge when the big day comes, a streak grows or a shared count moves."
         />
       }
       contentStyle={styles.content}
@@ -64,5 +64,5 @@ export function NotificationPromptScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 14, paddingHorizontal: 22, paddingTop: 10},
+  content: {gap: 14, paddingTop: 10},
 });

@@ -32,5 +32,5 @@ export function OnboardingHero({artwork, title, message, isTitleOnly}: Props) {
 const styles = StyleSheet.create({
   hero: {gap: 8, paddingHorizontal: 8},
   artwork: {alignItems: 'center', marginTop: 28, marginBottom: 10},
-  message: {marginBottom: 12},
+  message: {alignSelf: 'center', maxWidth: 320, marginBottom: 12},
 });

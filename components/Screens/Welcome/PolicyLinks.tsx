@@ -8,7 +8,7 @@ export function PolicyLinks() {
   return (
     <View style={styles.container}>
       <AppText variant="caption" tone="secondary" isCentered>
-        By starting, you accept the terms and privacy policy.
+        By starting, you accept our
       </AppText>
       <View style={styles.links}>
         <Button

@@ -62,5 +62,5 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 14, paddingHorizontal: 22, paddingTop: 10},
+  content: {gap: 14, paddingTop: 10},
 });

@@ -29,7 +29,7 @@ export function YourDataScreen() {
       <EmptyState
         icon={faShieldHalved}
         title="This is everything we store"
-        message="It travels over an encrypted connection. No e-mail, contacts, location, ads or tracking."
+        message="It travels over an encrypted connection. No contacts, location, e-mail, ads or tracking."
       />
       <Section title="About you">
         <ListRow icon={faUser} label="Name" value={displayName ?? ''} />
