@@ -13,7 +13,7 @@ const ROLE_ABILITIES: Record<CounterType, Record<InviteRole, string>> = {
     viewer: 'watch the count, but not change it',
   },
   countdown: {
-    editor: 'follow this countdown; only the owner moves the date',
+    editor: 'follow this countdown, but not move it',
     viewer: 'follow this countdown',
   },
   days_since: {

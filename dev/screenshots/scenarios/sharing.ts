@@ -1,0 +1,158 @@
+import {buildInviteLink} from '../../../lib/Domain/inviteLink';
+import {
+  addMember,
+  createCountdown,
+  createUpDownCounter,
+} from '../../../test/support/counterBuilders';
+import {createTestDevice} from '../../../test/support/testDevice';
+import type {ScenarioPhone, Scenarios} from '../scenario';
+
+const LONGEST_NAME = 'Maximiliane Wolfeschlegelstein';
+
+function pressButton({page}: ScenarioPhone, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true}).last().click();
+}
+
+async function captureAfter(
+  phone: ScenarioPhone,
+  text: string | RegExp,
+  name: string,
+) {
+  await phone.page.getByText(text).last().waitFor();
+  await phone.capture(name);
+}
+
+async function createWedding() {
+  const [mia, jon] = await Promise.all([
+    createTestDevice({displayName: 'Mia'}),
+    createTestDevice({displayName: 'Jon'}),
+  ]);
+  const counterId = await createCountdown(mia, {
+    name: "Mia & Jon's wedding",
+    icon: 'heart',
+    background: 'waves',
+  });
+  const token = await addMember(mia, counterId, jon, 'viewer');
+  return {
+    mia,
+    jon,
+    counterId,
+    token,
+    link: buildInviteLink('countalong:/', token),
+  };
+}
+
+export default {
+  async share(openPhone) {
+    const {mia, counterId} = await createWedding();
+    const phone = await openPhone({
+      device: mia,
+      initialUrl: `countalong://counter/${counterId}`,
+    });
+    await pressButton(phone, 'Share');
+    await captureAfter(phone, /^Works until/, 'share');
+    await pressButton(phone, 'Revoke this link');
+    await captureAfter(phone, 'Revoke this link?', 'share-revoke');
+    await pressButton(phone, 'Revoke link');
+    await captureAfter(phone, 'Create a new link', 'share-revoked');
+    await phone.control(({connectivity}) => connectivity.setConnected(false));
+    await pressButton(phone, 'Create a new link');
+    await captureAfter(phone, 'Try again', 'share-offline');
+  },
+
+  async members(openPhone) {
+    const owner = await createTestDevice();
+    const counterId = await createUpDownCounter(owner, {
+      name: 'Guests at the north entrance of the summer festival, day two',
+    });
+    await addMember(
+      owner,
+      counterId,
+      await createTestDevice({displayName: LONGEST_NAME}),
+    );
+    await addMember(
+      owner,
+      counterId,
+      await createTestDevice({displayName: LONGEST_NAME}),
+      'viewer',
+    );
+    const phone = await openPhone({
+      device: owner,
+      initialUrl: `countalong://counter/${counterId}`,
+    });
+    await pressButton(phone, 'Share');
+    await captureAfter(phone, /^Works until/, 'share-full');
+    await phone.page
+      .getByRole('button', {name: /Viewer$/})
+      .scrollIntoViewIfNeeded();
+    await phone.capture('members');
+    await pressButton(phone, /, Editor$/);
+    await captureAfter(phone, 'Make owner', 'member-menu');
+    await pressButton(phone, 'Make owner');
+    await captureAfter(phone, 'Transfer ownership', 'member-transfer');
+  },
+
+  async invite(openPhone) {
+    const {mia, jon, counterId, token, link} = await createWedding();
+    const phone = await openPhone({
+      device: await createTestDevice(),
+      initialUrl: link,
+    });
+    await captureAfter(phone, 'Mia invited you', 'invite');
+    await addMember(mia, counterId, await createTestDevice());
+    await pressButton(phone, 'Join');
+    await captureAfter(phone, 'This counter is full', 'invite-full');
+    await captureAfter(
+      await openPhone({device: jon, initialUrl: link}),
+      'Open counter',
+      'invite-member',
+    );
+    await phone.restart({isOffline: true});
+    await captureAfter(phone, 'Your invite is waiting', 'invite-offline');
+    await mia.callFunction('revokeInvite', {token});
+    await phone.restart();
+    await captureAfter(phone, 'Invite expired or revoked', 'invite-revoked');
+  },
+
+  async join(openPhone) {
+    const device = await createTestDevice();
+    for (const cameraStatus of [
+      'undetermined',
+      'granted',
+      'denied',
+      'unavailable',
+    ] as const) {
+      const phone = await openPhone({device, cameraStatus});
+      await phone.page.getByRole('tab', {name: 'Join'}).click();
+      await captureAfter(phone, 'Paste from clipboard', `join-${cameraStatus}`);
+    }
+  },
+
+  async joinWithText(openPhone) {
+    const phone = await openPhone({device: await createTestDevice()});
+    await phone.page.getByRole('tab', {name: 'Join'}).click();
+    await phone.page.getByLabel('Or use an invite link').fill('hello');
+    await pressButton(phone, 'Open invite');
+    await captureAfter(phone, /whole link/, 'join-invalid');
+  },
+
+  async reminders(openPhone) {
+    const {jon, counterId} = await createWedding();
+    const initialUrl = `countalong://counter/${counterId}`;
+    const phone = await openPhone({device: jon, initialUrl});
+    await pressButton(phone, /^Remind me/);
+    await phone.page.getByRole('checkbox', {name: '1 day before'}).click();
+    await phone.page.getByRole('checkbox', {checked: true}).waitFor();
+    await phone.capture('reminders');
+    await pressButton(phone, 'Another time before');
+    await pressButton(phone, 'Add reminder');
+    await captureAfter(phone, 'Enter a number', 'reminders-custom');
+    const deniedPhone = await openPhone({
+      device: jon,
+      initialUrl,
+      notificationPermission: 'denied',
+    });
+    await pressButton(deniedPhone, /^Remind me/);
+    await captureAfter(deniedPhone, 'Open settings', 'reminders-denied');
+  },
+} satisfies Scenarios;
