@@ -55,6 +55,13 @@ export interface CounterStore {
   hydrateRecords(states: Map<string, object>): void;
 }
 
+function isCompleteRecord(
+  record: Partial<CounterRecord>,
+): record is CounterRecord {
+  const {counter, membership, pendingOps, failedOps} = record;
+  return Boolean(counter && membership && pendingOps && failedOps);
+}
+
 function createEntry(record: CounterRecord): CounterEntry {
   const {counter, streak} = getDisplayedState(record);
   const {value, version, updatedAt, ...info} = counter;
@@ -147,6 +154,16 @@ export function createCounterStore(persistence: Persistence): CounterStore {
     return write;
   }
 
+  function hydrateRecord(key: string, record: Partial<CounterRecord>) {
+    if (!isCompleteRecord(record)) {
+      persistence.discardState(key);
+      return;
+    }
+    records.set(record.counter.id, record);
+    entries.set(record.counter.id, createEntry(record));
+    updateView(record.counter.id, record, false);
+  }
+
   return {
     list,
     setRecord,
@@ -179,10 +196,7 @@ export function createCounterStore(persistence: Persistence): CounterStore {
     hydrateRecords(states) {
       for (const [key, state] of states) {
         if (key.startsWith(RECORD_KEY_PREFIX)) {
-          const record = state as CounterRecord;
-          records.set(record.counter.id, record);
-          entries.set(record.counter.id, createEntry(record));
-          updateView(record.counter.id, record, false);
+          hydrateRecord(key, state as Partial<CounterRecord>);
         }
       }
       publishList();

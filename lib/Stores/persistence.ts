@@ -12,6 +12,8 @@ export interface Persistence {
   loadStates(): Promise<Map<string, object>>;
   /** Null removes the key. Resolves once this state or a later one is written or has failed. */
   saveState(key: string, state: object | null): Promise<void>;
+  /** Removes a corrupt state and reports the problem. */
+  discardState(key: string): void;
 }
 
 function parseState(json: string | null): object | null {
@@ -58,6 +60,11 @@ export function createPersistence(
     return write;
   }
 
+  function discardState(key: string): void {
+    onProblem('unreadable');
+    saveState(key, null);
+  }
+
   async function readItems(): Promise<Record<string, string | null>> {
     try {
       const keys = await storage.getAllKeys();
@@ -78,12 +85,11 @@ export function createPersistence(
       if (state) {
         states.set(key, state);
       } else {
-        onProblem('unreadable');
-        await saveState(key, null);
+        discardState(key);
       }
     }
     return states;
   }
 
-  return {loadStates, saveState};
+  return {loadStates, saveState, discardState};
 }
