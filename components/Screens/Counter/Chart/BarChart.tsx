@@ -1,7 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import type {ColourName} from '../../../../lib/Domain/appearance';
 import {formatSignedNumber} from '../../../../lib/Helpers/numberHelper';
-import {applyOpacity, useAccentColours, useTheme} from '../../../../styles';
+import {
+  applyOpacity,
+  MAX_DISPLAY_FONT_SCALE,
+  useAccentColours,
+  useTheme,
+} from '../../../../styles';
 import {AppText} from '../../../Controls';
 import {useLocale} from '../../../Hooks/storeHooks';
 
@@ -16,6 +21,8 @@ interface Props {
   /** The axis labels every bar whose index is a multiple of this. */
   labelInterval: number;
   colour: ColourName;
+  /** Shown above the baseline when every value is 0. */
+  emptyMessage: string;
 }
 
 const PLOT_HEIGHT = 60;
@@ -24,7 +31,7 @@ const MIN_BAR_HEIGHT = 4;
 export const CHART_HEIGHT = PLOT_HEIGHT + MIN_BAR_HEIGHT + AXIS_HEIGHT;
 
 /** Positive values rise from a baseline, and negative ones hang from it. */
-export function BarChart({bars, labelInterval, colour}: Props) {
+export function BarChart({bars, labelInterval, colour, emptyMessage}: Props) {
   const locale = useLocale();
   const {colours} = useTheme();
   const {accent} = useAccentColours(colour);
@@ -50,12 +57,22 @@ export function BarChart({bars, labelInterval, colour}: Props) {
     <View
       accessible
       role="img"
-      aria-label={`Chart: ${description || 'no net change'}`}>
+      aria-label={`Chart: ${description || emptyMessage}`}>
       <View style={[styles.plot, {gap}]}>
         {bars.map((bar, index) => (
           <View key={index} style={[styles.bar, getBarStyle(bar)]} />
         ))}
       </View>
+      {description === '' && (
+        <AppText
+          variant="callout"
+          tone="secondary"
+          isCentered
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          style={styles.emptyMessage}>
+          {emptyMessage}
+        </AppText>
+      )}
       <View style={[styles.axis, {gap}]}>
         {bars
           .filter((_, index) => index % labelInterval === 0)
@@ -82,6 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
   },
+  emptyMessage: {position: 'absolute', top: 16, left: 0, right: 0},
   bar: {flex: 1, borderRadius: 5},
   axis: {height: AXIS_HEIGHT, flexDirection: 'row', alignItems: 'flex-end'},
   label: {flex: 1, fontSize: 11},

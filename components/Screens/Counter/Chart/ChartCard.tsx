@@ -29,6 +29,11 @@ interface Props {
 }
 
 const LABEL_INTERVALS = {today: 3, week: 1, month: 6};
+const EMPTY_MESSAGES = {
+  today: 'No change today',
+  week: 'No change in 7 days',
+  month: 'No change in 30 days',
+};
 
 export function ChartCard({counter}: Props) {
   const context = useAppContext();
@@ -71,6 +76,7 @@ export function ChartCard({counter}: Props) {
           {totals ? (
             <BarChart
               colour={counter.colour}
+              emptyMessage={EMPTY_MESSAGES[period]}
               labelInterval={LABEL_INTERVALS[period]}
               bars={buckets.map((bucket, index) => ({
                 label: formatBucketLabel(period, bucket, locale),

@@ -10,7 +10,7 @@ interface Props {
   member: Membership;
   label: string;
   sum: number;
-  /** Magnitude of `sum` relative to the largest, 0 to 1. */
+  /** `sum` relative to the largest, 0 to 1. */
   share: number;
   colour: ColourName;
 }

@@ -49,7 +49,7 @@ export function MemberTotalsSheet({
   );
   const nameTags = getNameTags(members ?? []);
   const totals = state.totals ?? [];
-  const largestSum = Math.max(1, ...totals.map(({sum}) => Math.abs(sum)));
+  const largestSum = Math.max(1, ...totals.map(({sum}) => sum));
   const hasMore = counter.memberCount > memberLimit;
   const footnote = hasMore
     ? `The first ${formatNumber(memberLimit, locale)} of ${formatNumber(counter.memberCount, locale)} members to join.`
@@ -66,7 +66,7 @@ export function MemberTotalsSheet({
               member={member}
               label={formatMemberName(member, deviceId, nameTags)}
               sum={sum}
-              share={Math.abs(sum) / largestSum}
+              share={Math.max(0, sum) / largestSum}
               colour={counter.colour}
             />
           ))}

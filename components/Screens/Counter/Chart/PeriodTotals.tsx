@@ -10,6 +10,9 @@ interface Props {
 
 export function PeriodTotals({totals}: Props) {
   const locale = useLocale();
+  if (totals.added === 0 && totals.subtracted === 0) {
+    return null;
+  }
   const added = formatNumber(totals.added, locale);
   const subtracted = formatNumber(Math.abs(totals.subtracted), locale);
   return (

@@ -1,9 +1,10 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useIsOffline, useIsSignedIn} from '../../../Hooks/storeHooks';
 
 interface Loaded<Totals> {
   fetchTotals(): Promise<Totals>;
   totals: Totals;
+  requestIndex: number;
 }
 
 export interface TotalsState<Totals> {
@@ -23,20 +24,24 @@ export function useTotals<Totals>(
   const [loaded, setLoaded] = useState<Loaded<Totals>>();
   const [isFailed, setIsFailed] = useState(false);
   const [retryCount, setRetryCount] = useState(0);
+  const requestCount = useRef(0);
 
   useEffect(() => {
     if (!canFetch) {
       return;
     }
-    let isCurrent = true;
+    const requestIndex = ++requestCount.current;
     setIsFailed(false);
     fetchTotals().then(
-      totals => isCurrent && setLoaded({fetchTotals, totals}),
-      () => isCurrent && setIsFailed(true),
+      // On a slow connection every response arrives after the next request, and must still show.
+      totals =>
+        setLoaded(previous =>
+          previous && previous.requestIndex > requestIndex
+            ? previous
+            : {fetchTotals, totals, requestIndex},
+        ),
+      () => requestIndex === requestCount.current && setIsFailed(true),
     );
-    return () => {
-      isCurrent = false;
-    };
   }, [fetchTotals, version, canFetch, retryCount]);
 
   const onlineStatus = isFailed ? 'failed' : 'pending';

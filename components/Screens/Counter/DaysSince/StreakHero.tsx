@@ -62,11 +62,12 @@ export function StreakHero({counter, streak}: Props) {
             maxWidth={156}
           />
           <AppText
-            variant="label"
+            variant={isMilestone ? 'captionStrong' : 'label'}
             tone="onGradient"
             maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
             style={styles.unit}>
             {pluralizeNoun(days, 'day')}
+            {isMilestone && ' · Milestone!'}
           </AppText>
         </ProgressRing>
       </View>
@@ -88,6 +89,6 @@ export function StreakHero({counter, streak}: Props) {
 
 const styles = StyleSheet.create({
   ring: {alignSelf: 'center', marginTop: -4, marginBottom: 4},
-  unit: {marginTop: -4},
+  unit: {marginTop: -8},
   tiles: {flexDirection: 'row', gap: 8},
 });
