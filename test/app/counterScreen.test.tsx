@@ -98,6 +98,15 @@ describe('menu', () => {
     expect(await phone.screen.findByText('Edit counter')).toBeOnTheScreen();
   });
 
+  test('API details shows the ID of the counter', async () => {
+    const {phone, counterId} = await renderUpDownCounter();
+    await pressControl(phone, 'More');
+
+    await pressControl(phone, 'API details');
+
+    expect(await phone.screen.findByText(counterId)).toBeOnTheScreen();
+  });
+
   test('Delete removes the counter after confirmation and returns to Home', async () => {
     const {phone, counterId} = await renderUpDownCounter();
     await pressControl(phone, 'More');

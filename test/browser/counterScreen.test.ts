@@ -1,7 +1,7 @@
 import {MAX_VALUE} from '../../lib/Domain/limits';
 import {getPastNoon, insertEntries} from '../support/activityBuilders';
 import {openBrowserPhone} from '../support/browser/browserPhone';
-import {createUpDownCounter} from '../support/counterBuilders';
+import {applyDeltas, createUpDownCounter} from '../support/counterBuilders';
 import {createTestDevice} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
 
@@ -19,11 +19,11 @@ async function openCounterPage(startValue: number, entryCount: number) {
   );
   const {page} = await openBrowserPhone({device: owner});
   await page.getByRole('button', {name: /^Push-ups, /}).click();
-  return page;
+  return {page, owner, counterId};
 }
 
 test('every digit of the lowest value is visible at 320 pt', async () => {
-  const page = await openCounterPage(-MAX_VALUE, 0);
+  const {page} = await openCounterPage(-MAX_VALUE, 0);
   await page.setViewportSize({width: 320, height: 640});
   const value = page.getByTestId('counter-value');
 
@@ -42,7 +42,7 @@ test('every digit of the lowest value is visible at 320 pt', async () => {
 });
 
 test('+ stays in position while new entries appear below it', async () => {
-  const page = await openCounterPage(0, 40);
+  const {page} = await openCounterPage(0, 40);
   const button = page.getByRole('button', {name: 'Add 1', exact: true});
   await page.getByTestId('activity-entry').first().waitFor();
   const initialBox = await button.boundingBox();
@@ -56,7 +56,7 @@ test('+ stays in position while new entries appear below it', async () => {
 });
 
 test('scrolling loads the whole log while few rows stay mounted', async () => {
-  const page = await openCounterPage(0, 200);
+  const {page} = await openCounterPage(0, 200);
   const oldestEntry = page.getByText('You added 200');
 
   await waitUntil(async () => {
@@ -67,4 +67,20 @@ test('scrolling loads the whole log while few rows stay mounted', async () => {
   });
 
   expect(await page.getByTestId('activity-entry').count()).toBeLessThan(60);
+});
+
+test('the row being read stays in position while others tap', async () => {
+  const {page, owner, counterId} = await openCounterPage(0, 100);
+  const list = page.getByTestId('counter-list');
+  const row = page.getByText('You added 10', {exact: true});
+  await page.getByTestId('activity-entry').first().waitFor();
+  await list.evaluate(element => (element.scrollTop = 1200));
+  const initialBox = await row.boundingBox();
+
+  await applyDeltas(owner, counterId, [1, 1, 1]);
+
+  await waitUntil(() => list.evaluate(element => element.scrollTop > 1200));
+  await waitUntil(async () =>
+    expect(await row.boundingBox()).toEqual(initialBox),
+  );
 });
