@@ -37,7 +37,7 @@ export function describeRecurrence(
   const day = Number(date.slice(8));
   switch (recurrence) {
     case 'weekly':
-      return `On ${formatDate(date, locale, 'weekday')}`;
+      return `On ${formatDate(date, locale, 'weekdayLong')}`;
     case 'monthly':
       return day > SHORTEST_MONTH_DAYS
         ? `On day ${day}, or the last day of a shorter month`
@@ -76,7 +76,7 @@ function describeEventZoneTime(
   return `${weekday}${formatTime(getTimePart(eventTime), locale)} in ${city}, where it happens`;
 }
 
-/** The lines below an event's date: its time in its own zone, then `All day · Every year`. */
+/** The lines below an event's date: its time in its own zone, then `All day · Every year`; `Rome time` without either. */
 export function describeSchedule(
   schedule: Schedule,
   occurrence: Occurrence,
@@ -87,12 +87,11 @@ export function describeSchedule(
     isAllDay && 'All day',
     recurrence && RECURRENCE_LABELS[recurrence],
   ];
-  return [
+  const lines = [
     describeEventZoneTime(schedule, occurrence, locale),
     traits.filter(Boolean).join(' · '),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  ].filter(Boolean);
+  return lines.join('\n') || `${formatZoneCity(schedule.timeZone)} time`;
 }
 
 /** `2 h 14 min ago · Today, 7:27 AM`; an all-day event counts whole dates. */

@@ -8,7 +8,6 @@ import {foldText} from './textHelper';
 export interface TimeZoneOption {
   timeZone: string;
   city: string;
-  /** The country, followed by the other cities that matched the query. */
   description: string;
 }
 
@@ -120,11 +119,21 @@ function scoreZone(zone: ZoneGroup, queryWords: string[]): number {
   );
 }
 
-function describeZone(zone: ZoneGroup, queryWords: string[]): string {
-  const matchedPlace = matchesWords(formatZoneCity(zone.name), queryWords)
+/** A match on another city reads `Milan` above `Italy · Rome time`. */
+function describeZone(zone: ZoneGroup, queryWords: string[]) {
+  const zoneCity = formatZoneCity(zone.name);
+  const matchedPlace = matchesWords(
+    `${zoneCity} ${zone.countryName}`,
+    queryWords,
+  )
     ? undefined
     : listPlaces(zone).find(place => matchesWords(place, queryWords));
-  return [zone.countryName, matchedPlace].filter(Boolean).join(' · ');
+  return matchedPlace
+    ? {
+        city: matchedPlace,
+        description: `${zone.countryName} · ${zoneCity} time`,
+      }
+    : {city: zoneCity, description: zone.countryName};
 }
 
 function listZoneGroups(): ZoneGroup[] {
@@ -155,9 +164,7 @@ export function searchTimeZones(query: string): TimeZoneOption[] {
       const timeZone = [zone.name, ...zone.group].find(name =>
         IANAZone.isValidZone(name),
       );
-      const city = formatZoneCity(zone.name);
-      const description = describeZone(zone, queryWords);
-      return timeZone ? [{timeZone, city, description}] : [];
+      return timeZone ? [{timeZone, ...describeZone(zone, queryWords)}] : [];
     });
 }
 

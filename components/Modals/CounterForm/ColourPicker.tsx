@@ -1,5 +1,5 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {COLOUR_NAMES} from '../../../lib/Domain/appearance';
 import {capitalizeText} from '../../../lib/Helpers/textHelper';
 import {
@@ -7,24 +7,21 @@ import {
   MIN_TOUCH_SIZE,
   PALETTES,
   RADII,
-  SCREEN_MARGIN,
   useAccentColours,
 } from '../../../styles';
 import {Icon, ScalePressable} from '../../Controls';
 import type {DraftFieldProps} from './useCounterForm';
 
+const SINGLE_ROW_WIDTH = COLOUR_NAMES.length * MIN_TOUCH_SIZE;
+
 export function ColourPicker({draft, onChange}: DraftFieldProps) {
   const {accent} = useAccentColours(draft.colour);
+  const fitsOneRow = useWindowDimensions().width >= SINGLE_ROW_WIDTH;
   return (
-    <ScrollView
-      horizontal
+    <View
       role="radiogroup"
       aria-label="Colour"
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.row}>
+      style={fitsOneRow ? styles.row : styles.grid}>
       {COLOUR_NAMES.map(colour => {
         const isSelected = colour === draft.colour;
         return (
@@ -35,24 +32,35 @@ export function ColourPicker({draft, onChange}: DraftFieldProps) {
             aria-checked={isSelected}
             pressedScale={0.9}
             onPress={() => onChange({colour})}
-            style={[styles.target, isSelected && {borderColor: accent}]}>
-            <View
-              style={[styles.swatch, {backgroundColor: PALETTES[colour].base}]}>
-              {isSelected && (
-                <Icon icon={faCheck} size={14} color={GRADIENT_COLOURS.text} />
-              )}
+            style={[styles.cell, !fitsOneRow && styles.gridCell]}>
+            <View style={[styles.ring, isSelected && {borderColor: accent}]}>
+              <View
+                style={[
+                  styles.swatch,
+                  {backgroundColor: PALETTES[colour].base},
+                ]}>
+                {isSelected && (
+                  <Icon
+                    icon={faCheck}
+                    size={14}
+                    color={GRADIENT_COLOURS.text}
+                  />
+                )}
+              </View>
             </View>
           </ScalePressable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: {flexGrow: 0, marginHorizontal: -SCREEN_MARGIN},
-  row: {flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: 11},
-  target: {
+  row: {flexDirection: 'row', justifyContent: 'center'},
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  cell: {flexGrow: 1, alignItems: 'center'},
+  gridCell: {width: '25%'},
+  ring: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     padding: 3,

@@ -1,7 +1,9 @@
+import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {faEarthAmericas} from '@fortawesome/free-solid-svg-icons/faEarthAmericas';
 import {faRepeat} from '@fortawesome/free-solid-svg-icons/faRepeat';
 import {faSun} from '@fortawesome/free-solid-svg-icons/faSun';
 import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {getInstant} from '../../../lib/Domain/calendarDate';
 import {RECURRENCES} from '../../../lib/Domain/counter';
 import {
@@ -17,9 +19,13 @@ import {TimeZoneSheet} from './TimeZoneSheet';
 import type {DraftFieldProps} from './useCounterForm';
 
 const NO_RECURRENCE_LABEL = 'Never';
+/** Window width from which the date and the time fit in one row. */
+const INLINE_TIME_MIN_WIDTH = 390;
 
 export function CountdownFields({draft, errors, onChange}: DraftFieldProps) {
   const locale = useLocale();
+  const {width, fontScale} = useWindowDimensions();
+  const isTimeInline = width / fontScale >= INLINE_TIME_MIN_WIDTH;
   const [openSheet, setOpenSheet] = useState<'zone' | 'repeat' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const repeatOptions = [
@@ -30,6 +36,14 @@ export function CountdownFields({draft, errors, onChange}: DraftFieldProps) {
       subtitle: describeRecurrence(recurrence, draft.date, locale),
     })),
   ];
+  const timeChip = !draft.isAllDay && (
+    <PickerChip
+      label="Time"
+      mode="time"
+      value={draft.time}
+      onChange={time => onChange({time})}
+    />
+  );
   return (
     <>
       <Card>
@@ -40,15 +54,11 @@ export function CountdownFields({draft, errors, onChange}: DraftFieldProps) {
             value={draft.date}
             onChange={date => onChange({date})}
           />
-          {!draft.isAllDay && (
-            <PickerChip
-              label="Time"
-              mode="time"
-              value={draft.time}
-              onChange={time => onChange({time})}
-            />
-          )}
+          {isTimeInline && timeChip}
         </DateRow>
+        {!isTimeInline && timeChip && (
+          <ListRow label="Time" icon={faClock} trailing={timeChip} />
+        )}
         <SwitchRow
           label="All day"
           icon={faSun}

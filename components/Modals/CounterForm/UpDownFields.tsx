@@ -2,8 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {DEFAULT_NUMBER_FIELDS} from '../../../lib/Helpers/counterDraftHelper';
 import type {NumberField} from '../../../lib/Helpers/draftValidationHelper';
 import {SECTION_GAP} from '../../../styles';
-import {Card} from '../../Controls';
-import {IntegerField} from '../../Controls/IntegerField';
+import {Card, IntegerField} from '../../Controls';
 import type {DraftFieldProps} from './useCounterForm';
 
 const FIELDS: {field: NumberField; label: string}[] = [
@@ -13,6 +12,9 @@ const FIELDS: {field: NumberField; label: string}[] = [
   {field: 'max', label: 'Maximum'},
   {field: 'target', label: 'Target'},
 ];
+
+/** Longer text takes a whole row, so that every digit stays visible. */
+const MAX_HALF_WIDTH_LENGTH = 8;
 
 export function UpDownFields({draft, errors, onChange}: DraftFieldProps) {
   return (
@@ -27,7 +29,11 @@ export function UpDownFields({draft, errors, onChange}: DraftFieldProps) {
             error={errors[field]}
             isSigned={field !== 'step'}
             onChangeText={text => onChange({[field]: text})}
-            containerStyle={styles.field}
+            containerStyle={
+              draft[field].length > MAX_HALF_WIDTH_LENGTH
+                ? styles.fullWidth
+                : styles.halfWidth
+            }
           />
         ))}
       </View>
@@ -37,5 +43,6 @@ export function UpDownFields({draft, errors, onChange}: DraftFieldProps) {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SECTION_GAP},
-  field: {flexGrow: 1, flexBasis: '40%'},
+  halfWidth: {flexGrow: 1, flexBasis: '40%'},
+  fullWidth: {flexBasis: '100%'},
 });

@@ -25,6 +25,8 @@ interface Props {
   ringSize: number;
 }
 
+const LARGE_RING_SIZE = 250;
+
 /** The ring and the ticking figures of an upcoming event. In the last minute the ring empties. */
 export function CountdownDial({counter, occurrence, ringSize}: Props) {
   const locale = useLocale();
@@ -41,6 +43,8 @@ export function CountdownDial({counter, occurrence, ringSize}: Props) {
     main.unit === 'second'
       ? (occurrence.at - nowMs) / MINUTE_MS
       : getCountdownProgress(counter, occurrence, nowMs);
+  const isLastHour = main.unit === 'minute' || main.unit === 'second';
+  const ringFigures = isLastHour ? [main, ...details] : [main];
   const caption = `${main.label} to go`;
   return (
     <>
@@ -49,7 +53,10 @@ export function CountdownDial({counter, occurrence, ringSize}: Props) {
         role="timer"
         aria-label={`${main.text} ${caption}`}
         style={styles.ring}>
-        <ProgressRing progress={progress} size={ringSize}>
+        <ProgressRing
+          progress={progress}
+          size={ringSize}
+          strokeWidth={Math.round(ringSize * 0.058)}>
           <Icon
             icon={COUNTER_ICONS[counter.icon]}
             size={ringSize * 0.11}
@@ -57,12 +64,12 @@ export function CountdownDial({counter, occurrence, ringSize}: Props) {
           />
           <RollingNumber
             value={main.count}
-            text={main.text}
-            maxFontSize={ringSize * 0.38}
+            text={ringFigures.map(({text}) => text).join(':')}
+            maxFontSize={ringSize * (main.unit === 'second' ? 0.44 : 0.38)}
             maxWidth={ringSize * 0.76}
           />
           <AppText
-            variant="label"
+            variant={ringSize > LARGE_RING_SIZE ? 'heading' : 'label'}
             tone="onGradient"
             maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
             style={styles.caption}>
@@ -70,7 +77,7 @@ export function CountdownDial({counter, occurrence, ringSize}: Props) {
           </AppText>
         </ProgressRing>
       </View>
-      {details.length > 0 && (
+      {!isLastHour && (
         <View style={styles.tiles}>
           {details.map(figure => (
             <StatTile
