@@ -1,6 +1,7 @@
 /** Behaviours of a phone that react-native-web lacks. */
 import {useLayoutEffect, useRef, type ReactNode, type Ref} from 'react';
 import {
+  Appearance,
   BackHandler,
   Dimensions,
   StyleSheet,
@@ -36,6 +37,23 @@ export function emulateBackButton(): void {
     if (event.key === 'Escape' && !document.querySelector('dialog')) {
       [...handlers].reverse().some(handler => handler());
     }
+  });
+}
+
+/**
+ * Reports scheme changes from a media query that nothing reads. Chromium drops
+ * the `change` event of a query whose `matches` is read first, and
+ * react-native-web reads its own query on every render.
+ */
+export function watchColourScheme(): void {
+  const query = matchMedia('(prefers-color-scheme: dark)');
+  Object.assign(Appearance, {
+    addChangeListener(listener: (preferences: {colorScheme: string}) => void) {
+      const handleChange = ({matches}: MediaQueryListEvent) =>
+        listener({colorScheme: matches ? 'dark' : 'light'});
+      query.addEventListener('change', handleChange);
+      return {remove: () => query.removeEventListener('change', handleChange)};
+    },
   });
 }
 

@@ -7,6 +7,7 @@ import {
   emulateBackButton,
   emulateTextScaling,
   exposeHitSlop,
+  watchColourScheme,
 } from './nativeBehaviours';
 import {showNotificationBanners} from './notificationBanners';
 import {createPreviewServices} from './previewServices';
@@ -21,6 +22,7 @@ async function launchPhone(options: PreviewPhoneOptions): Promise<void> {
   emulateBackButton();
   emulateTextScaling(options.fontScale ?? 1);
   exposeHitSlop();
+  watchColourScheme();
   showNotificationBanners(platform);
 
   createRoot(document.getElementById('root')!).render(
