@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 /** Packages published as ES modules or as uncompiled React Native source. */
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
@@ -27,6 +29,10 @@ const nodeConfig = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Half the cores are left to the emulators.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // A worker keeps part of each test file's module registry.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeConfig,
