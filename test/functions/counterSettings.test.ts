@@ -1,4 +1,4 @@
-import {type CallableRequest} from '../../lib/Domain/callables';
+import type {CallableRequest} from '../../lib/Domain/callables';
 import {FIRESTORE_FORMAT_VERSION} from '../../lib/Domain/documents';
 import {DAY_MS} from '../../lib/Domain/durations';
 import {

@@ -4,7 +4,7 @@ import {
   UPDATE_INTERVAL_MS,
 } from '../../functions/src/notifications/noticeClaims';
 import {processDueEvents} from '../../functions/src/notifications/processDueEvents';
-import {type PushMessage} from '../../lib/Domain/documents';
+import type {PushMessage} from '../../lib/Domain/documents';
 import {HOUR_MS} from '../../lib/Domain/durations';
 import {
   addMember,

@@ -1,6 +1,5 @@
-import type {CallableRequest as HttpRequest} from 'firebase-functions/https';
+import type {CallableRequest} from 'firebase-functions/https';
 import {createCallable} from '../../functions/src/core/callable';
-import {type CallableRequest} from '../../lib/Domain/callables';
 import {HostedServer} from '../support/hostedServer';
 import {expectFieldError} from '../support/outcomes';
 
@@ -33,9 +32,9 @@ test('the message of an unexpected error reaches neither the log nor the caller'
     throw new RangeError('no entity:\n    at invites/secret-token');
   });
 
-  await expect(callable.run({data: null} as HttpRequest)).rejects.toMatchObject(
-    {code: 'internal', message: 'internal error'},
-  );
+  await expect(
+    callable.run({data: null} as CallableRequest),
+  ).rejects.toMatchObject({code: 'internal', message: 'internal error'});
   expect(server.logEntries).toMatchObject([{errorClass: 'RangeError'}]);
   expect(JSON.stringify(server.logEntries)).not.toContain('secret-token');
 });

@@ -1,5 +1,5 @@
 import {resetCounter} from '../../functions/src/counters/resetCounter';
-import {type CallableRequest} from '../../lib/Domain/callables';
+import type {CallableRequest} from '../../lib/Domain/callables';
 import {MINUTE_MS} from '../../lib/Domain/durations';
 import {
   applyDeltas,
