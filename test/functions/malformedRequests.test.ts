@@ -45,10 +45,10 @@ const arbitraryValue = fc.oneof(
 let server: HostedServer;
 let shared: SharedCounter;
 
-beforeEach(async () => {
+async function arrangeServer(): Promise<void> {
   server = new HostedServer();
   shared = await createSharedCounter(server);
-});
+}
 
 /** Generates arbitrary JSON, and `validRequest` with one field replaced or removed. */
 function createArbitraryRequest(validRequest: object) {
@@ -65,31 +65,40 @@ function sendRequest(name: CallableName, data: unknown) {
   return shared.owner.callFunction(name, data as CallableRequest<typeof name>);
 }
 
-describe.each(CALLABLE_NAMES)('%s', name => {
-  test('refuses malformed and oversized input by field, and changes nothing', async () => {
-    const validRequest = createValidRequests(shared)[name];
-    const oversizedRequest = {
-      ...validRequest,
-      padding: 'x'.repeat(MAX_REQUEST_BYTES),
-    };
-    const malformedRequests = fc.sample(
-      createArbitraryRequest(validRequest).filter(
-        data => !requestSchemas[name].safeParse(data).success,
-      ),
-      RUN_OPTIONS,
-    );
-    const database = await server.readDatabase();
+describe('malformed or oversized input', () => {
+  beforeAll(arrangeServer);
 
-    for (const data of [oversizedRequest, ...malformedRequests]) {
-      await expect(sendRequest(name, data)).rejects.toMatchObject({
-        reason: 'invalid_argument',
-        details: {field: expect.stringMatching(/\w/)},
-      });
-    }
-    expect(await server.readDatabase()).toEqual(database);
-  });
+  test.each(CALLABLE_NAMES)(
+    '%s names the field and changes nothing',
+    async name => {
+      const validRequest = createValidRequests(shared)[name];
+      const oversizedRequest = {
+        ...validRequest,
+        padding: 'x'.repeat(MAX_REQUEST_BYTES),
+      };
+      const malformedRequests = fc.sample(
+        createArbitraryRequest(validRequest).filter(
+          data => !requestSchemas[name].safeParse(data).success,
+        ),
+        RUN_OPTIONS,
+      );
+      const database = await server.readDatabase();
 
-  test('raises no internal error for any input', async () => {
+      for (const data of [oversizedRequest, ...malformedRequests]) {
+        await expect(sendRequest(name, data)).rejects.toMatchObject({
+          reason: 'invalid_argument',
+          details: {field: expect.stringMatching(/\w/)},
+        });
+      }
+      expect(await server.readDatabase()).toEqual(database);
+    },
+  );
+});
+
+describe('arbitrary input', () => {
+  beforeEach(arrangeServer);
+
+  test.each(CALLABLE_NAMES)('%s raises no internal error', async name => {
     const request = createArbitraryRequest(createValidRequests(shared)[name]);
 
     await fc.assert(
