@@ -8,7 +8,7 @@ import {useLocale} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 
 const SIGN_OUT_MESSAGE =
-  'Your recovery code was replaced, or your data was deleted. If you have the current code, tap “I already use Countalong”.';
+  'Your recovery code may have been replaced, or your data deleted. If you have the current code, tap “I already use Countalong”.';
 
 /** Says why the app asks for a name: a first launch, an invite, or a session that ended. */
 export function WelcomeIntroduction() {

@@ -150,11 +150,11 @@ describe('Delete my data', () => {
   });
 
   test('clears the keychain, storage, notifications and widget data', async () => {
-    const device = await createTestDevice({isPro: true});
+    const device = await createTestDevice();
     await createCountdown(device, {name: 'Wedding'});
     const phone = await renderApp({device});
     await waitUntil(() => phone.push.scheduled.size > 0);
-    await waitUntil(() => phone.widgets.apiKey);
+    await phone.widgets.setApiKey('key');
 
     await deleteData(phone);
 
