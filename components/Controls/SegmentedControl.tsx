@@ -83,5 +83,10 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', borderRadius: RADII.field},
   segment: {flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3},
-  thumb: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2},
+  thumb: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+  },
 });

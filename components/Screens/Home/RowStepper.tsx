@@ -38,6 +38,8 @@ interface Props {
 const BUTTON_SIZE = 38;
 const EDGE_PADDING = 11;
 const MIN_INLINE_FONT_SIZE = 17;
+/** Fits three digits, so that the buttons of most rows line up. */
+const MIN_VALUE_WIDTH = 50;
 const MAX_INLINE_VALUE_WIDTH = 84;
 /** The row's icon tile with its padding. */
 const LEADING_WIDTH = 72;
@@ -90,7 +92,11 @@ export function RowStepper({
         variant="tinted"
         onPress={() => stepValue(-step)}
       />
-      <View style={styles.value}>
+      <View
+        style={[
+          styles.value,
+          {minWidth: Math.min(MIN_VALUE_WIDTH, layout.maxValueWidth)},
+        ]}>
         {/* The key stops a recycled row from rolling between two counters' values. */}
         <RollingNumber
           key={id}
@@ -122,5 +128,5 @@ const styles = StyleSheet.create({
     paddingRight: EDGE_PADDING,
   },
   stacked: {paddingLeft: EDGE_PADDING, paddingBottom: 10, marginTop: -4},
-  value: {minWidth: 38, paddingHorizontal: 3},
+  value: {paddingHorizontal: 3},
 });
