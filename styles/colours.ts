@@ -6,6 +6,7 @@ export const LIGHT_COLOURS = {
   /** Selected segment, drawn on `fill`. */
   raised: '#FFFFFF',
   border: '#E5E7EB',
+  fieldBorder: '#D5DAE3',
   switchTrack: '#C4CBD7',
   switchThumb: '#FFFFFF',
   text: '#111827',
@@ -35,6 +36,7 @@ export const DARK_COLOURS: Colours = {
   fill: '#222B3D',
   raised: '#3A465F',
   border: '#263044',
+  fieldBorder: '#333F57',
   switchTrack: '#3A465F',
   switchThumb: '#CBD5E1',
   text: '#F3F4F6',

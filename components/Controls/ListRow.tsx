@@ -43,7 +43,7 @@ export function ListRow({
   const {colours} = useTheme();
   const content = (
     <>
-      {leading}
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
       {icon && (
         <View style={styles.icon}>
           <Icon
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: CARD_PADDING,
   },
+  leading: {paddingVertical: 11},
   icon: {width: 22, alignItems: 'center'},
   // `value` wraps below the label when the two do not fit on one line.
   texts: {

@@ -6,6 +6,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {CARD_PADDING, MIN_TOUCH_SIZE, RADII, useTheme} from '../../styles';
 import {AppText} from './AppText';
 import {Icon, type IconDefinition} from './Icon';
+import {Pill} from './Pill';
 import {ScalePressable} from './ScalePressable';
 
 interface Props {
@@ -72,12 +73,12 @@ export function Notice({
                 key={label}
                 onPress={() => onPress()}
                 style={styles.action}>
-                <AppText
-                  variant="label"
+                <Pill
+                  label={label}
                   color={color}
-                  style={styles.actionLabel}>
-                  {label}
-                </AppText>
+                  backgroundColor={colours.surface}
+                  isLarge
+                />
               </ScalePressable>
             ))}
           </View>
@@ -101,13 +102,13 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 20,
-    marginBottom: -9,
+    columnGap: 8,
+    marginTop: 4,
+    marginBottom: -4,
   },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },
-  actionLabel: {textDecorationLine: 'underline'},
 });

@@ -120,7 +120,7 @@ const useStyles = createThemedStyles(({colours}) =>
       paddingHorizontal: CARD_PADDING,
       borderRadius: RADII.field,
       borderWidth: 1.5,
-      borderColor: colours.border,
+      borderColor: colours.fieldBorder,
       backgroundColor: colours.surface,
     },
     focused: {borderColor: colours.primary},

@@ -42,8 +42,8 @@ export function createStars(canvas: Canvas): Layer[] {
     createShadow(drawCircle(planetCenter, unit * 1.75), 0.07),
     createShadow(drawCircle(planetCenter, unit * 1.48), 0.09),
     createShadow(drawCircle(planetCenter, unit * 1.22), 0.11),
-    createHighlight(dust.join(''), 0.3),
-    createHighlight(sparkles.join(''), 0.26),
+    createHighlight(dust.join(''), 0.24),
+    createHighlight(sparkles.join(''), 0.21),
     createHighlight(comet + drawCircle(cometHead, 1.7), 0.26),
   ];
 }
@@ -120,7 +120,7 @@ export function createBlossoms(canvas: Canvas): Layer[] {
   );
   return [
     createShadow(shaded.join(''), 0.15),
-    createHighlight(lit.join(''), 0.12),
+    createHighlight(lit.join(''), 0.09),
     createHighlight(petals.join(''), 0.13),
   ];
 }

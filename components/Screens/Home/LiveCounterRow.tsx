@@ -1,14 +1,10 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {describeHomeRow} from '../../../lib/Helpers/homeRowHelper';
-import {
-  discardFailedOperations,
-  retryFailedOperations,
-} from '../../../lib/Services/operationService';
 import {CARD_PADDING} from '../../../styles';
-import {CounterRow, Notice, type CounterRowHandlers} from '../../Controls';
+import {CounterRow, type CounterRowHandlers} from '../../Controls';
 import {useCounterView, useIsOffline, useLocale} from '../../Hooks/storeHooks';
-import {useAppContext} from '../../Hooks/useAppContext';
 import {useCountdownNow} from '../../Hooks/useNow';
+import {FailedChangesNotice} from '../Counter/FailedChangesNotice';
 import {getStepperLayout, RowStepper} from './RowStepper';
 
 interface Props extends CounterRowHandlers {
@@ -16,7 +12,6 @@ interface Props extends CounterRowHandlers {
 }
 
 export function LiveCounterRow({counterId, ...handlers}: Props) {
-  const context = useAppContext();
   const view = useCounterView(counterId);
   const locale = useLocale();
   const isOffline = useIsOffline();
@@ -52,21 +47,9 @@ export function LiveCounterRow({counterId, ...handlers}: Props) {
         }
       />
       {view.failedCount > 0 && (
-        <Notice
-          tone="danger"
-          message="Change not saved"
-          actions={[
-            {
-              label: 'Retry',
-              onPress: () => retryFailedOperations(context, counterId),
-            },
-            {
-              label: 'Discard',
-              onPress: () => discardFailedOperations(context, counterId),
-            },
-          ]}
-          style={styles.failure}
-        />
+        <View style={styles.failure}>
+          <FailedChangesNotice counterId={counterId} />
+        </View>
       )}
     </View>
   );
