@@ -1,4 +1,6 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {StyleSheet, View} from 'react-native';
+import {createThemedStyles, RADII, useTheme} from '../../styles';
 import {Icon, type IconDefinition} from './Icon';
 import {ListRow} from './ListRow';
 
@@ -14,13 +16,40 @@ interface Props {
 }
 
 export function OptionRow({role = 'radio', isSelected, ...rowProps}: Props) {
+  const styles = useStyles();
+  const {colours} = useTheme();
+  const mark =
+    role === 'checkbox' ? (
+      <View style={[styles.checkbox, isSelected && styles.checked]}>
+        {isSelected && (
+          <Icon icon={faCheck} size={12} color={colours.onPrimary} />
+        )}
+      </View>
+    ) : (
+      isSelected && <Icon icon={faCheck} size={16} />
+    );
   return (
     <ListRow
       {...rowProps}
       role={role}
       aria-checked={isSelected}
       hasChevron={false}
-      trailing={isSelected && <Icon icon={faCheck} size={16} />}
+      trailing={mark}
     />
   );
 }
+
+const useStyles = createThemedStyles(({colours}) =>
+  StyleSheet.create({
+    checkbox: {
+      width: 24,
+      height: 24,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.pill,
+      borderWidth: 1.5,
+      borderColor: colours.textSecondary,
+    },
+    checked: {borderColor: colours.primary, backgroundColor: colours.primary},
+  }),
+);
