@@ -51,6 +51,10 @@ function subscribeToRecord(
 
   function handleCounter(counter: Counter) {
     if (counter.deletedAt !== null) {
+      counters.list.setState(({memberCounterIds}) => ({
+        memberCounterIds:
+          memberCounterIds?.filter(id => id !== counterId) ?? null,
+      }));
       removeCounter(context, counterId);
       return;
     }
