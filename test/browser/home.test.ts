@@ -1,6 +1,6 @@
 import {MAX_VALUE} from '../../lib/Domain/limits';
 import {openBrowserPhone} from '../support/browser/browserPhone';
-import {dragElement} from '../support/browser/gestures';
+import {dragElement, pressButton} from '../support/browser/gestures';
 import {createUpDownCounter} from '../support/counterBuilders';
 import {createTestDevice} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
@@ -17,7 +17,7 @@ async function openHome(startValue = 0) {
 test('swiping a row reveals its actions', async () => {
   const {page, row} = await openHome();
   await dragElement(row, -100, 0);
-  await page.getByRole('button', {name: 'Move'}).click();
+  await pressButton(page, 'Move');
   expect(await page.getByRole('dialog').getAttribute('aria-label')).toBe(
     'Choose a group',
   );
@@ -25,8 +25,8 @@ test('swiping a row reveals its actions', async () => {
 
 test('dragging a sheet down closes it', async () => {
   const {page} = await openHome();
-  await page.getByRole('button', {name: 'Groups'}).click();
-  await page.getByRole('button', {name: 'New group'}).click();
+  await pressButton(page, 'Groups');
+  await pressButton(page, 'New group');
   await dragElement(page.getByRole('heading', {name: 'New group'}), 0, 160);
   await page.getByRole('heading', {name: 'Groups', exact: true}).waitFor();
   expect(await page.getByRole('dialog').count()).toBe(0);

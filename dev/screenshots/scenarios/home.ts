@@ -1,5 +1,5 @@
 import type {Page} from 'playwright-core';
-import {MAX_VALUE} from '../../../lib/Domain/limits';
+import {MAX_SEND_TRIES, MAX_VALUE} from '../../../lib/Domain/limits';
 import {
   addMember,
   createCountdown,
@@ -10,7 +10,7 @@ import {
 } from '../../../test/support/counterBuilders';
 import {createTestDevice} from '../../../test/support/testDevice';
 import {createGroup} from '../../../test/support/groupBuilders';
-import {dragElement} from '../../../test/support/browser/gestures';
+import {dragElement, pressButton} from '../../../test/support/browser/gestures';
 import {createSampleCounters} from '../../seed/sampleCounters';
 import type {Scenarios} from '../scenario';
 
@@ -19,10 +19,6 @@ const LONGEST_NAME =
 
 function getRow(page: Page, name: string) {
   return page.getByRole('button', {name: new RegExp(`^${name},`)});
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true}).click();
 }
 
 export default {
@@ -68,6 +64,22 @@ export default {
       .getByRole('button', {name: 'Decrease Coffee bags'})
       .click({clickCount: 8});
     await capture('offline-limit-reached');
+  },
+
+  async notSaved(openPhone) {
+    const device = await createTestDevice();
+    await createUpDownCounter(device, {name: 'Laps', icon: 'person-running'});
+    const {page, capture, control} = await openPhone({device});
+    await getRow(page, 'Laps').waitFor();
+    await control(({network}) => void network.dropRequests('changeCounter'));
+    await page.clock.install();
+    await pressButton(page, 'Increase Laps');
+    // Advancing the page's timers skips the backoff between tries.
+    for (let index = 0; index < 2 * MAX_SEND_TRIES; index += 1) {
+      await page.clock.fastForward('00:30');
+    }
+    await page.getByRole('button', {name: 'Retry'}).waitFor();
+    await capture('not-saved');
   },
 
   async extremes(openPhone) {

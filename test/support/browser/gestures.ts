@@ -1,4 +1,8 @@
-import type {Locator} from 'playwright-core';
+import type {Locator, Page} from 'playwright-core';
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', {name, exact: true}).click();
+}
 
 /** Presses the centre of `element`, moves by the given distances in points, and releases. */
 export async function dragElement(
