@@ -4,6 +4,7 @@ import {faUserPlus} from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {
   formatMemberName,
   getNameTags,
@@ -78,13 +79,15 @@ export function MemberList({counterId, isInviteRowHidden}: Props) {
               trailing={
                 <>
                   <Pill label={ROLE_LABELS[role]} />
-                  {hasMenu && (
-                    <Icon
-                      icon={faEllipsis}
-                      size={16}
-                      color={colours.textSecondary}
-                    />
-                  )}
+                  <View style={styles.menuIcon}>
+                    {hasMenu && (
+                      <Icon
+                        icon={faEllipsis}
+                        size={16}
+                        color={colours.textSecondary}
+                      />
+                    )}
+                  </View>
                 </>
               }
             />
@@ -118,3 +121,7 @@ export function MemberList({counterId, isInviteRowHidden}: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  menuIcon: {width: 16},
+});
