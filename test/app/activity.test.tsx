@@ -96,6 +96,17 @@ test('members with equal names get distinct tags', async () => {
   expect(phone.screen.getByText('Ana #AAAA added 1')).toBeOnTheScreen();
 });
 
+test('taps made in the clicker are listed after it closes', async () => {
+  const {phone} = await renderUpDownCounter();
+  await pressControl(phone, 'Clicker');
+  await phone.screen.findByTestId('clicker');
+  await pressControl(phone, 'Add 1');
+
+  await pressControl(phone, 'Close');
+
+  expect(await phone.screen.findByText('You added 1')).toBeOnTheScreen();
+});
+
 test('a moved countdown shows both times in the zone of the phone', async () => {
   const owner = await createTestDevice();
   const counterId = await createCountdown(owner, {

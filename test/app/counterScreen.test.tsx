@@ -12,6 +12,7 @@ import {
   waitForDisplayedValue,
   waitForServerValue,
 } from '../support/counterScreen';
+import {renderApp} from '../support/renderApp';
 import {createTestDevice} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
 
@@ -66,6 +67,18 @@ test('an open screen shows "Counter removed" when the owner deletes it', async (
   await phone.screen.findByRole('heading', {name: 'Counter removed'});
   await pressControl(phone, 'Back to counters');
   expect(await phone.screen.findByText('No counters yet')).toBeOnTheScreen();
+});
+
+test('a counter that is not cached opens once the phone reconnects', async () => {
+  const owner = await createTestDevice();
+  const counterId = await createUpDownCounter(owner, {startValue: 8});
+  const phone = await renderApp({device: owner, isOffline: true});
+  phone.push.fireOpen(counterId);
+  await phone.screen.findByText(/isn't on your phone yet/);
+
+  phone.goOnline();
+
+  await waitForDisplayedValue(phone, '8');
 });
 
 test('the Members tab lists the members', async () => {

@@ -185,6 +185,18 @@ export default {
     await capture('not-saved');
   },
 
+  async notCached(openPhone) {
+    const sam = await createTestDevice();
+    const counterId = await createUpDownCounter(sam);
+    const {page, capture, control} = await openPhone({
+      device: sam,
+      isOffline: true,
+    });
+    await control(({push}, id) => push.fireOpen(id), counterId);
+    await page.getByText(/isn't on your phone yet/).waitFor();
+    await capture('not-cached');
+  },
+
   async daysSince(openPhone) {
     const sam = await createTestDevice();
     const counterId = await createDaysSinceCounter(sam, {

@@ -1,4 +1,5 @@
-import {useEffect, useMemo} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo} from 'react';
 import {
   createActivityFeed,
   type ActivityFeed,
@@ -7,7 +8,7 @@ import {useIsSignedIn} from '../../../Hooks/storeHooks';
 import {useAppContext} from '../../../Hooks/useAppContext';
 import {useHistoryStart} from './useHistoryStart';
 
-/** Returns a feed that stays live while the calling component is mounted. */
+/** Returns a feed that is live while its screen is focused, since every entry is a billed read. */
 export function useActivityFeed(counterId: string): ActivityFeed {
   const context = useAppContext();
   const isSignedIn = useIsSignedIn();
@@ -16,9 +17,11 @@ export function useActivityFeed(counterId: string): ActivityFeed {
     () => createActivityFeed(context, counterId),
     [context, counterId],
   );
-  useEffect(
-    () => (isSignedIn ? feed.subscribe(historyStart) : undefined),
-    [feed, isSignedIn, historyStart],
+  useFocusEffect(
+    useCallback(
+      () => (isSignedIn ? feed.subscribe(historyStart) : undefined),
+      [feed, isSignedIn, historyStart],
+    ),
   );
   return feed;
 }

@@ -75,7 +75,7 @@ export function MilestoneEditor({milestones, onChange, colour}: Props) {
       <IntegerField
         label="New milestone in days"
         isLabelHidden
-        placeholder="Add a number of days"
+        placeholder="Number of days"
         hint="Every anniversary is a milestone too."
         isSigned={false}
         value={input.text}

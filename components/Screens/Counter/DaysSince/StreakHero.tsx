@@ -11,18 +11,10 @@ import {
   pluralizeNoun,
 } from '../../../../lib/Helpers/numberHelper';
 import {formatMilestone} from '../../../../lib/Helpers/streakHelper';
-import {GRADIENT_COLOURS, MAX_DISPLAY_FONT_SCALE} from '../../../../styles';
-import {
-  AppText,
-  Confetti,
-  COUNTER_ICONS,
-  Icon,
-  ProgressRing,
-  RollingNumber,
-  StatTile,
-} from '../../../Controls';
+import {Confetti, StatTile} from '../../../Controls';
 import {useLocale} from '../../../Hooks/storeHooks';
 import {useCelebration} from '../../../Hooks/useCelebration';
+import {NumberRing} from '../NumberRing';
 import {useElapsedDays} from './useElapsedDays';
 
 interface Props {
@@ -36,6 +28,7 @@ export function StreakHero({counter, streak}: Props) {
   const next = getNextMilestone(counter, days);
   const remainingDays = next.days - days;
   const isMilestone = isMilestoneDay(counter, days);
+  const unit = pluralizeNoun(days, 'day');
   const celebrationId = useCelebration(
     counter.id,
     isMilestone ? `milestone_${counter.startAt}_${days}` : null,
@@ -48,28 +41,14 @@ export function StreakHero({counter, streak}: Props) {
         role="group"
         aria-label={`${counter.name}, ${formatCount(days, 'day', locale)}`}
         style={styles.ring}>
-        <ProgressRing size={208} progress={isMilestone ? 1 : days / next.days}>
-          <Icon
-            icon={COUNTER_ICONS[counter.icon]}
-            size={24}
-            color={GRADIENT_COLOURS.text}
-          />
-          <RollingNumber
-            testID="streak-days"
-            value={days}
-            text={formatNumber(days, locale)}
-            maxFontSize={80}
-            maxWidth={156}
-          />
-          <AppText
-            variant={isMilestone ? 'captionStrong' : 'label'}
-            tone="onGradient"
-            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-            style={styles.unit}>
-            {pluralizeNoun(days, 'day')}
-            {isMilestone && ' · Milestone!'}
-          </AppText>
-        </ProgressRing>
+        <NumberRing
+          size={208}
+          progress={isMilestone ? 1 : days / next.days}
+          icon={counter.icon}
+          value={days}
+          text={formatNumber(days, locale)}
+          caption={isMilestone ? `${unit} reached!` : unit}
+        />
       </View>
       <View style={styles.tiles}>
         <StatTile value={formatNumber(days, locale)} label="current streak" />
@@ -88,7 +67,6 @@ export function StreakHero({counter, streak}: Props) {
 }
 
 const styles = StyleSheet.create({
-  ring: {alignSelf: 'center', marginTop: -4, marginBottom: 4},
-  unit: {marginTop: -8},
+  ring: {alignSelf: 'center', marginBottom: 4},
   tiles: {flexDirection: 'row', gap: 8},
 });

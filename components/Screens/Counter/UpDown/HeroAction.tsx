@@ -38,7 +38,8 @@ export function HeroAction({label, icon, onPress}: Props) {
 
 const styles = StyleSheet.create({
   action: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: 5,
