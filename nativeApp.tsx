@@ -14,6 +14,7 @@ import {createNativePlatform} from './lib/Platform/Native/nativePlatform';
 import {authStorage} from './lib/Platform/Native/storage';
 import type {AppConfig} from './lib/Platform/platformServices';
 import {runBackgroundSync} from './lib/Services/backgroundSyncService';
+import {reportUncaughtErrors} from './lib/Services/crashService';
 import type {Services} from './lib/Services/services';
 
 export function createNativeServices(
@@ -34,6 +35,7 @@ export function createNativeServices(
 }
 
 export function registerApp(services: Services): void {
+  reportUncaughtErrors(ErrorUtils, services.crashReporter);
   AppRegistry.registerComponent(appName, () => () => (
     <App services={services} />
   ));

@@ -11,7 +11,7 @@ import {
   getOccurrenceEnd,
   type Occurrence,
 } from './countdown';
-import type {CountdownInfo, DaysSinceInfo, UpDownInfo} from './counter';
+import type {CountdownInfo, DaysSinceInfo, UpDownCounter} from './counter';
 import {getElapsedDays, listMilestones} from './daysSince';
 import {DAY_MS} from './durations';
 import {MAX_VALUE} from './limits';
@@ -87,8 +87,7 @@ export interface WidgetSnapshot {
 }
 
 export function buildWidgetUpDown(
-  {step, min, max}: UpDownInfo,
-  value: number,
+  {value, step, min, max}: UpDownCounter,
   caption: string,
 ): WidgetUpDown {
   return {value, step, min: min ?? -MAX_VALUE, max: max ?? MAX_VALUE, caption};

@@ -42,6 +42,11 @@
                     android:layout_height="18dp"
                     android:layout_marginStart="6dp"
                     android:importantForAccessibility="no" />
+
+                <ImageButton
+                    android:id="@+id/widget_header_increment"
+                    style="@style/WidgetButton"
+                    android:visibility="gone" />
             </LinearLayout>
 
             <LinearLayout
@@ -70,13 +75,7 @@
 
                 <ImageButton
                     android:id="@+id/widget_increment"
-                    android:layout_width="48dp"
-                    android:layout_height="48dp"
-                    android:layout_marginStart="6dp"
-                    android:background="@drawable/widget_increment_background"
-                    android:contentDescription="@string/change"
-                    android:scaleType="center"
-                    android:src="@drawable/ic_increment" />
+                    style="@style/WidgetButton" />
             </LinearLayout>
 
             <TextView

@@ -23,6 +23,15 @@
         <item name="android:statusBarColor">@android:color/transparent</item>
     </style>
 
+    <style name="WidgetButton" parent="">
+        <item name="android:layout_width">48dp</item>
+        <item name="android:layout_height">48dp</item>
+        <item name="android:layout_marginStart">6dp</item>
+        <item name="android:background">@drawable/widget_increment_background</item>
+        <item name="android:scaleType">center</item>
+        <item name="android:src">@drawable/ic_increment</item>
+    </style>
+
     <style name="WidgetText" parent="android:Widget.Material.TextView">
         <item name="android:textColor">@android:color/white</item>
         <item name="android:ellipsize">end</item>

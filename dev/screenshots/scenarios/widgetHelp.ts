@@ -1,0 +1,54 @@
+import {MAX_COUNTER_NAME_LENGTH, MAX_VALUE} from '../../../lib/Domain/limits';
+import {
+  createCountdown,
+  createDaysSinceCounter,
+  createUpDownCounter,
+  getLocalDate,
+  getLocalDateTime,
+} from '../../../test/support/counterBuilders';
+import {createTestDevice, setPro} from '../../../test/support/testDevice';
+import {createSampleCounters} from '../../seed/sampleCounters';
+import type {ScenarioPhone, Scenarios} from '../scenario';
+
+async function openWidgetHelp({page}: ScenarioPhone) {
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await page.getByRole('button', {name: 'Widgets and shortcuts'}).click();
+  await page.getByText('Add a widget', {exact: true}).waitFor();
+}
+
+export default {
+  async free(openPhone) {
+    const phone = await openPhone({device: await createTestDevice()});
+    await openWidgetHelp(phone);
+    await phone.capture('free');
+  },
+
+  async pro(openPhone) {
+    const {sam} = await createSampleCounters();
+    await setPro(sam.deviceId, true);
+    const phone = await openPhone({device: sam});
+    await openWidgetHelp(phone);
+    await phone.page.getByText('Example streak').waitFor({state: 'detached'});
+    await phone.capture('pro');
+    await phone.page.getByText(/^Find these in/).scrollIntoViewIfNeeded();
+    await phone.capture('pro-shortcuts');
+  },
+
+  async longestContent(openPhone) {
+    const device = await createTestDevice({isPro: true});
+    const name = 'Wide words '.repeat(6).slice(0, MAX_COUNTER_NAME_LENGTH);
+    await createUpDownCounter(device, {name, startValue: -MAX_VALUE});
+    await createCountdown(device, {
+      name,
+      targetLocalDateTime: getLocalDateTime({years: 150}),
+    });
+    await createDaysSinceCounter(device, {
+      name,
+      startAt: getLocalDate({years: -100}),
+    });
+    const phone = await openPhone({device});
+    await openWidgetHelp(phone);
+    await phone.page.getByText('Example streak').waitFor({state: 'detached'});
+    await phone.capture('longest');
+  },
+} satisfies Scenarios;
