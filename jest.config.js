@@ -16,6 +16,7 @@ const ESBUILD_TRANSFORMER = '<rootDir>/test/support/jest/esbuildTransformer.js';
 
 const sharedConfig = {
   testEnvironment: 'node',
+  setupFiles: ['<rootDir>/test/support/jest/selectEmulators.ts'],
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/build/'],
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
@@ -29,8 +30,8 @@ const nodeConfig = {
 
 module.exports = {
   testTimeout: 120_000,
-  // Half the cores are left to the emulators.
-  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // `npm test` starts a set of emulators per worker, which needs a core of its own.
+  maxWorkers: availableParallelism() >= 8 ? 4 : 2,
   // A worker keeps part of each test file's module registry.
   workerIdleMemoryLimit: '1GB',
   projects: [
@@ -61,7 +62,10 @@ module.exports = {
       },
       resolver: 'react-native-reanimated/jest/resolver.js',
       transform: {'\\.(md|html|pem)$': ESBUILD_TRANSFORMER},
-      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFiles: [
+        ...sharedConfig.setupFiles,
+        'react-native-gesture-handler/jestSetup.js',
+      ],
       setupFilesAfterEnv: [
         '<rootDir>/test/support/jest/setupCleanup.ts',
         '<rootDir>/test/support/jest/setupApp.ts',

@@ -6,13 +6,33 @@ import {runScript} from '../processes/runScript';
 
 /** Keeps the tests off the ports of `npm run dev`, so that both can run at once. */
 const TEST_PORT_OFFSET = portOffset + 10_000;
+const WORKER_PORT_STEP = 2000;
+
+function getWorkerCount(jestArgs: string[]): number {
+  const isInBand = jestArgs.includes('-i') || jestArgs.includes('--runInBand');
+  return isInBand ? 1 : require('../../jest.config').maxWorkers;
+}
 
 runScript(async () => {
+  const jestArgs = process.argv.slice(2);
+  // Each Jest worker gets its own emulators. When a client closes a listen stream
+  // during a commit, the Firestore emulator fails that commit, whoever sent it.
+  const workerOffsets = Array.from(
+    {length: getWorkerCount(jestArgs)},
+    (_, index) => TEST_PORT_OFFSET + index * WORKER_PORT_STEP,
+  );
   console.log('Starting the emulators...');
-  await startEmulators({portOffset: TEST_PORT_OFFSET});
+  await Promise.all(
+    workerOffsets.map(offset => startEmulators({portOffset: offset})),
+  );
   return runCommand(
     process.execPath,
-    [require.resolve('jest/bin/jest'), ...process.argv.slice(2)],
-    {env: {...process.env, COUNTALONG_PORT_OFFSET: String(TEST_PORT_OFFSET)}},
+    [require.resolve('jest/bin/jest'), ...jestArgs],
+    {
+      env: {
+        ...process.env,
+        COUNTALONG_WORKER_PORT_OFFSETS: workerOffsets.join(','),
+      },
+    },
   );
 });

@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import {configure} from '@testing-library/react-native';
+import * as ReactNative from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 import {assertConsoleIsClean, recordConsoleMessage} from '../consoleGuard';
 import {WAIT_TIMEOUT_MS} from '../waitUntil';
@@ -8,6 +9,22 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native loads these on first use. With a cold Jest cache, that would block
+// the event loop inside a test for long enough to time out its requests.
+for (const name of [
+  'ActivityIndicator',
+  'Animated',
+  'FlatList',
+  'KeyboardAvoidingView',
+  'Pressable',
+  'ScrollView',
+  'StatusBar',
+  'Switch',
+  'TextInput',
+]) {
+  Reflect.get(ReactNative, name);
+}
 
 setUpTests();
 configure({asyncUtilTimeout: WAIT_TIMEOUT_MS});
