@@ -2,17 +2,14 @@ import {
   FREE_COUNTER_LIMIT,
   MAX_API_KEY_LABEL_LENGTH,
 } from '../../../lib/Domain/limits';
+import {pressButton} from '../../../test/support/browser/gestures';
 import {createUpDownCounter} from '../../../test/support/counterBuilders';
 import {createTestDevice, setPro} from '../../../test/support/testDevice';
 import type {ScenarioPhone, Scenarios} from '../scenario';
 
-function pressButton({page}: ScenarioPhone, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).last().click();
-}
-
 async function openFromSettings(phone: ScenarioPhone, name: string | RegExp) {
   await phone.page.getByRole('tab', {name: 'Settings'}).click();
-  await pressButton(phone, name);
+  await pressButton(phone.page, name);
 }
 
 async function captureText(phone: ScenarioPhone, text: string, name: string) {
@@ -27,9 +24,9 @@ export default {
       await createUpDownCounter(device);
     }
     const phone = await openPhone({device});
-    await pressButton(phone, 'New counter');
+    await pressButton(phone.page, 'New counter');
     await phone.page.getByRole('textbox', {name: 'Name'}).fill('Eleventh');
-    await pressButton(phone, 'Save');
+    await pressButton(phone.page, 'Save');
     await captureText(phone, 'Unlock for', 'limit');
   },
 
@@ -45,21 +42,21 @@ export default {
       billing.isAvailable = true;
       billing.purchaseStatus = 'failed';
     });
-    await pressButton(phone, 'Try again');
-    await pressButton(phone, /^Unlock for/);
+    await pressButton(phone.page, 'Try again');
+    await pressButton(phone.page, /^Unlock for/);
     await captureText(phone, "didn't go through", 'failed');
 
     await phone.control(({billing}) => (billing.purchaseStatus = 'pending'));
-    await pressButton(phone, /^Unlock for/);
+    await pressButton(phone.page, /^Unlock for/);
     await captureText(phone, 'waiting for approval', 'pending');
 
-    await pressButton(phone, 'Restore purchase');
+    await pressButton(phone.page, 'Restore purchase');
     await captureText(phone, 'Nothing to restore', 'nothing-to-restore');
 
     await phone.control(({billing}) => (billing.purchaseStatus = 'purchased'));
-    await pressButton(phone, /^Unlock for/);
+    await pressButton(phone.page, /^Unlock for/);
     await captureText(phone, 'Pro is yours', 'unlocked');
-    await pressButton(phone, 'Done');
+    await pressButton(phone.page, 'Done');
     await captureText(phone, 'Unlocked. Thank you!', 'settings-card');
   },
 
@@ -69,20 +66,20 @@ export default {
     await openFromSettings(phone, 'API keys');
     await captureText(phone, 'No API keys yet', 'keys-empty');
 
-    await pressButton(phone, 'New key');
+    await pressButton(phone.page, 'New key');
     await phone.page.getByRole('textbox', {name: 'Label'}).fill('Door sensor');
     await phone.capture('key-label');
-    await pressButton(phone, 'Create key');
+    await pressButton(phone.page, 'Create key');
     await captureText(phone, 'Your new key', 'key-created');
-    await pressButton(phone, 'Done');
-    await pressButton(phone, 'Close anyway');
+    await pressButton(phone.page, 'Done');
+    await pressButton(phone.page, 'Close anyway');
 
     const label = 'W'.repeat(MAX_API_KEY_LABEL_LENGTH);
     await device.callFunction('createApiKey', {label});
     await captureText(phone, label, 'keys');
     await setPro(device.deviceId, false);
     await captureText(phone, 'These keys are paused', 'keys-paused');
-    await pressButton(phone, 'Revoke Door sensor');
+    await pressButton(phone.page, 'Revoke Door sensor');
     await captureText(phone, 'Keep it', 'key-revoke');
   },
 
@@ -99,8 +96,8 @@ export default {
     const device = await createTestDevice();
     await createUpDownCounter(device);
     const phone = await openPhone({device});
-    await pressButton(phone, /^Push-ups/);
-    await pressButton(phone, 'More');
+    await pressButton(phone.page, /^Push-ups/);
+    await pressButton(phone.page, 'More');
     await phone.page.getByText('API details').click();
     await captureText(phone, 'Counter ID', 'api-sheet');
   },
