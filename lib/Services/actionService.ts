@@ -8,6 +8,7 @@ import type {
 import {SECOND_MS} from '../Domain/durations';
 import {getFailureMessage} from '../Helpers/failureHelper';
 import type {ProReason} from '../Stores/overlayStore';
+import type {SessionStatus} from '../Stores/sessionStore';
 import type {AppContext} from './appContext';
 import {showProPrompt, showToast} from './overlayService';
 import {waitForState} from './subscriptions';
@@ -20,6 +21,11 @@ const PRO_REASONS: Partial<Record<FailureReason, ProReason>> = {
   pro_required: 'api',
 };
 
+const SESSION_FAILURE_REASONS: Partial<Record<SessionStatus, FailureReason>> = {
+  refused: 'sign_in_refused',
+  sign_up_limit_exceeded: 'sign_up_limit_exceeded',
+};
+
 export type ActionResult<Value> =
   {isOk: true; value: Value} | {isOk: false; reason: FailureReason};
 
@@ -29,11 +35,16 @@ export function requestSignIn({stores}: AppContext): void {
   }));
 }
 
-/** Returns the device ID once the phone is connected and signed in; otherwise throws an ApiError. */
-export async function requireSession({stores}: AppContext): Promise<string> {
+export function requireConnection({stores}: AppContext): void {
   if (!stores.system.getState().isConnected) {
     throw new ApiError('offline', 'isConnected is false');
   }
+}
+
+/** Returns the device ID once the phone is connected and signed in; otherwise throws an ApiError. */
+export async function requireSession(context: AppContext): Promise<string> {
+  const {stores} = context;
+  requireConnection(context);
   await waitForState(
     stores.session,
     ({status}) => status !== 'connecting' && status !== 'unreachable',
@@ -44,12 +55,7 @@ export async function requireSession({stores}: AppContext): Promise<string> {
   if (status === 'signed_in' && deviceId) {
     return deviceId;
   }
-  const reason =
-    status === 'refused'
-      ? 'sign_in_refused'
-      : status === 'sign_up_limit_exceeded'
-        ? status
-        : 'unreachable';
+  const reason = SESSION_FAILURE_REASONS[status] ?? 'unreachable';
   throw new ApiError(reason, `session status is ${status}, expected signed_in`);
 }
 

@@ -10,14 +10,9 @@ import {
 import type {Device} from '../Domain/documents';
 import {createRecoveryCode} from '../Domain/recoveryCode';
 import {hashSecret} from '../Domain/secrets';
+import {requireConnection} from './actionService';
 import type {AppContext} from './appContext';
 import {readCodes, writeCodes} from './keychainService';
-
-function requireConnection({stores}: AppContext): void {
-  if (!stores.system.getState().isConnected) {
-    throw new ApiError('offline', 'isConnected is false');
-  }
-}
 
 async function requireDevice(
   {database}: AppContext,

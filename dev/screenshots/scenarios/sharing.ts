@@ -4,14 +4,11 @@ import {
   createCountdown,
   createUpDownCounter,
 } from '../../../test/support/counterBuilders';
+import {pressButton} from '../../../test/support/browser/gestures';
 import {createTestDevice} from '../../../test/support/testDevice';
 import type {ScenarioPhone, Scenarios} from '../scenario';
 
 const LONGEST_NAME = 'Maximiliane Wolfeschlegelstein';
-
-function pressButton({page}: ScenarioPhone, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).last().click();
-}
 
 async function captureAfter(
   phone: ScenarioPhone,
@@ -49,14 +46,14 @@ export default {
       device: mia,
       initialUrl: `countalong://counter/${counterId}`,
     });
-    await pressButton(phone, 'Share');
+    await pressButton(phone.page, 'Share');
     await captureAfter(phone, /^Works until/, 'share');
-    await pressButton(phone, 'Revoke this link');
+    await pressButton(phone.page, 'Revoke this link');
     await captureAfter(phone, 'Revoke this link?', 'share-revoke');
-    await pressButton(phone, 'Revoke link');
+    await pressButton(phone.page, 'Revoke link');
     await captureAfter(phone, 'Create a new link', 'share-revoked');
     await phone.control(({connectivity}) => connectivity.setConnected(false));
-    await pressButton(phone, 'Create a new link');
+    await pressButton(phone.page, 'Create a new link');
     await captureAfter(phone, 'Try again', 'share-offline');
   },
 
@@ -80,15 +77,15 @@ export default {
       device: owner,
       initialUrl: `countalong://counter/${counterId}`,
     });
-    await pressButton(phone, 'Share');
+    await pressButton(phone.page, 'Share');
     await captureAfter(phone, /^Works until/, 'share-full');
     await phone.page
       .getByRole('button', {name: /Viewer$/})
       .scrollIntoViewIfNeeded();
     await phone.capture('members');
-    await pressButton(phone, /, Editor$/);
+    await pressButton(phone.page, /, Editor$/);
     await captureAfter(phone, 'Make owner', 'member-menu');
-    await pressButton(phone, 'Make owner');
+    await pressButton(phone.page, 'Make owner');
     await captureAfter(phone, 'Transfer ownership', 'member-transfer');
   },
 
@@ -100,7 +97,7 @@ export default {
     });
     await captureAfter(phone, 'Mia invited you', 'invite');
     await addMember(mia, counterId, await createTestDevice());
-    await pressButton(phone, 'Join');
+    await pressButton(phone.page, 'Join');
     await captureAfter(phone, 'This counter is full', 'invite-full');
     await captureAfter(
       await openPhone({device: jon, initialUrl: link}),
@@ -132,7 +129,7 @@ export default {
     const phone = await openPhone({device: await createTestDevice()});
     await phone.page.getByRole('tab', {name: 'Join'}).click();
     await phone.page.getByLabel('Or use an invite link').fill('hello');
-    await pressButton(phone, 'Open invite');
+    await pressButton(phone.page, 'Open invite');
     await captureAfter(phone, /whole link/, 'join-invalid');
   },
 
@@ -140,19 +137,19 @@ export default {
     const {jon, counterId} = await createWedding();
     const initialUrl = `countalong://counter/${counterId}`;
     const phone = await openPhone({device: jon, initialUrl});
-    await pressButton(phone, /^Remind me/);
+    await pressButton(phone.page, /^Remind me/);
     await phone.page.getByRole('checkbox', {name: '1 day before'}).click();
     await phone.page.getByRole('checkbox', {checked: true}).waitFor();
     await phone.capture('reminders');
-    await pressButton(phone, 'Another time before');
-    await pressButton(phone, 'Add reminder');
+    await pressButton(phone.page, 'Another time before');
+    await pressButton(phone.page, 'Add reminder');
     await captureAfter(phone, 'Enter a number', 'reminders-custom');
     const deniedPhone = await openPhone({
       device: jon,
       initialUrl,
       notificationPermission: 'denied',
     });
-    await pressButton(deniedPhone, /^Remind me/);
+    await pressButton(deniedPhone.page, /^Remind me/);
     await captureAfter(deniedPhone, 'Open settings', 'reminders-denied');
   },
 } satisfies Scenarios;
