@@ -46,3 +46,5 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 /** Upper limits of the system's text scaling. Large type scales less, as in system apps. */
 export const MAX_BODY_FONT_SCALE = 2;
 export const MAX_DISPLAY_FONT_SCALE = 1.3;
+/** For labels that share one row, where a word must not break. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;

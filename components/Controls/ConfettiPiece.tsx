@@ -17,12 +17,12 @@ interface Props {
 export function ConfettiPiece({index, progress, area}: Props) {
   const {width, height} = area;
   const spread = (getNoise(index, 0) - 0.5) * width * 1.15;
-  const rise = (0.05 + getNoise(index, 1) * 0.45) * height;
+  const rise = (getNoise(index, 1) * 0.85 - 0.3) * height;
   const fall = (0.5 + getNoise(index, 2) * 0.5) * height;
   const turnCount = 2 + getNoise(index, 3) * 4;
   const animatedStyle = useAnimatedStyle(() => {
     const time = progress.value;
-    const burst = 1 - (1 - time) ** 7;
+    const burst = 1 - (1 - time) ** 9;
     const angle = time * turnCount * 2 * Math.PI + index;
     return {
       opacity: Math.min(1, (1 - time) * 5),

@@ -37,6 +37,9 @@ interface Props extends CounterRowHandlers {
   isStacked?: boolean;
 }
 
+/** Window width, at normal text size, that a name and a figure need to share a line. */
+const MIN_INLINE_FIGURE_WIDTH = 270;
+
 export function CounterRow({
   counter,
   subtitle,
@@ -46,10 +49,31 @@ export function CounterRow({
   ...pressableProps
 }: Props) {
   const {accent} = useAccentColours(counter.colour);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const isFigureBelow = width / fontScale < MIN_INLINE_FIGURE_WIDTH;
   const label = [counter.name, figure?.description, subtitle]
     .filter(Boolean)
     .join(', ');
+  const figureView = figure && !controls && (
+    <View style={isFigureBelow ? styles.figureBelow : styles.figure}>
+      <AppText
+        variant={figure.isMuted ? 'label' : 'value'}
+        tone="secondary"
+        color={figure.isMuted ? undefined : accent}
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+        {figure.text}
+      </AppText>
+      {figure.caption ? (
+        <AppText
+          variant="caption"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+          {figure.caption}
+        </AppText>
+      ) : null}
+    </View>
+  );
   return (
     <View style={!isStacked && styles.inline}>
       <RowPressable
@@ -73,26 +97,9 @@ export function CounterRow({
           <AppText variant="caption" tone="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
+          {isFigureBelow && figureView}
         </View>
-        {figure && !controls && (
-          <View style={styles.figure}>
-            <AppText
-              variant={figure.isMuted ? 'label' : 'value'}
-              tone="secondary"
-              color={figure.isMuted ? undefined : accent}
-              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
-              {figure.text}
-            </AppText>
-            {figure.caption ? (
-              <AppText
-                variant="caption"
-                tone="secondary"
-                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
-                {figure.caption}
-              </AppText>
-            ) : null}
-          </View>
-        )}
+        {!isFigureBelow && figureView}
       </RowPressable>
       {controls}
     </View>
@@ -112,5 +119,11 @@ const styles = StyleSheet.create({
   },
   narrow: {gap: 9},
   besideControls: {paddingRight: 0},
+  figureBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
   figure: {alignItems: 'flex-end'},
 });

@@ -1,5 +1,5 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {MIN_TOUCH_SIZE, useTheme} from '../../styles';
+import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, useTheme} from '../../styles';
 import {AppText} from './AppText';
 import {ScalePressable} from './ScalePressable';
 
@@ -36,7 +36,7 @@ export function NavigationBarButton({
         <AppText
           variant={isStrong ? 'bodyStrong' : 'body'}
           tone="primary"
-          maxFontSizeMultiplier={1.15}>
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {label}
         </AppText>
       )}

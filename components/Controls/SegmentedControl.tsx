@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ColourName} from '../../lib/Domain/appearance';
 import {
   GRADIENT_COLOURS,
-  MAX_DISPLAY_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   MIN_TOUCH_SIZE,
   PALETTES,
   RADII,
@@ -68,7 +68,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="label"
                 color={isSelected ? appearance.selectedText : appearance.text}
-                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 isCentered>
                 {option.label}
               </AppText>

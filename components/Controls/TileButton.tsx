@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import type {ColourName} from '../../lib/Domain/appearance';
 import {
   createThemedStyles,
-  MAX_DISPLAY_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   RADII,
   useAccentColours,
   useTheme,
@@ -49,7 +49,7 @@ export function TileButton({
       <AppText
         variant="captionStrong"
         color={color}
-        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         isCentered>
         {label}
       </AppText>
@@ -65,7 +65,7 @@ const useStyles = createThemedStyles(({colours}) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 6,
-      padding: 6,
+      paddingVertical: 6,
       borderRadius: RADII.card,
       borderWidth: 2,
       borderColor: colours.surface,

@@ -83,7 +83,14 @@ export function describeHomeRow(
             figure,
             subtitle: `${formatCount(pendingCount, 'tap', locale)} to send`,
           }
-        : {figure, subtitle: describeTally(counter, nowMs, locale)};
+        : {
+            figure,
+            subtitle: describeTally(
+              pendingCount > 0 ? {...counter, updatedAt: nowMs} : counter,
+              nowMs,
+              locale,
+            ),
+          };
     }
   }
 }
