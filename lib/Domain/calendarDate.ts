@@ -2,6 +2,28 @@
 import {IANAZone} from 'luxon';
 import {DAY_MS, MINUTE_MS} from './durations';
 
+/** Zones added since 2016, which an older phone lacks, and an older zone with the same clock. */
+const EQUIVALENT_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Argentina/Ushuaia',
+  'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'America/Argentina/Ushuaia',
+  'Asia/Atyrau': 'Asia/Aqtau',
+  'Asia/Famagusta': 'Asia/Nicosia',
+  'Asia/Qostanay': 'Asia/Aqtobe',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Europe/Saratov': 'Europe/Samara',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+function getZone(timeZone: string): IANAZone {
+  const zone = IANAZone.create(timeZone);
+  return zone.isValid
+    ? zone
+    : IANAZone.create(EQUIVALENT_ZONES[timeZone] ?? timeZone);
+}
+
 const MAX_CACHED_OFFSETS = 20_000;
 
 // Each look-up formats a date through Intl, which crosses into native code on Hermes.
@@ -14,7 +36,7 @@ function getMidnightOffset(utcDayIndex: number, timeZone: string): number {
     if (midnightOffsetCache.size >= MAX_CACHED_OFFSETS) {
       midnightOffsetCache.clear();
     }
-    offset = IANAZone.create(timeZone).offset(utcDayIndex * DAY_MS);
+    offset = getZone(timeZone).offset(utcDayIndex * DAY_MS);
     midnightOffsetCache.set(cacheKey, offset);
   }
   return offset;
@@ -26,7 +48,7 @@ export function getOffsetMinutes(instantMs: number, timeZone: string): number {
   const offset = getMidnightOffset(utcDayIndex, timeZone);
   return offset === getMidnightOffset(utcDayIndex + 1, timeZone)
     ? offset
-    : IANAZone.create(timeZone).offset(instantMs);
+    : getZone(timeZone).offset(instantMs);
 }
 
 function getOffsetMs(instantMs: number, timeZone: string): number {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {DateTime} from 'luxon';
+import {DateTime, IANAZone} from 'luxon';
 import {
   addToDate,
   countDaysBetween,
@@ -67,6 +67,20 @@ describe('getInstant', () => {
     ],
   ])('resolves %s', (_title, localDateTime, timeZone, expected) => {
     expect(getInstant(localDateTime, timeZone)).toBe(Date.parse(expected));
+  });
+});
+
+describe('a phone whose zone database lacks Europe/Kyiv', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('reads times with the former name', () => {
+    jest
+      .spyOn(IANAZone, 'isValidZone')
+      .mockImplementation(name => name !== 'Europe/Kyiv');
+
+    expect(getInstant('2023-06-12T15:00', 'Europe/Kyiv')).toBe(
+      Date.parse('2023-06-12T12:00:00Z'),
+    );
   });
 });
 

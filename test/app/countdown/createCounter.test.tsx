@@ -1,3 +1,4 @@
+import {BackHandler} from 'react-native';
 import {readDocuments} from '../../support/admin';
 import {
   NEXT_YEAR,
@@ -193,8 +194,8 @@ describe('every new counter', () => {
   });
 });
 
-describe('Cancel', () => {
-  it('closes an untouched form without a question', async () => {
+describe('leaving the form', () => {
+  it('asks nothing while it is untouched', async () => {
     const {phone} = await renderNewCounterForm();
 
     await pressControl(phone, 'Cancel');
@@ -209,6 +210,19 @@ describe('Cancel', () => {
     await pressControl(phone, 'Keep editing');
 
     expect(await phone.screen.findByDisplayValue('Lisbon')).toBeOnTheScreen();
+  });
+
+  it("asks first on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const phone = await renderNamedForm('Up / down');
+
+    const [, handleBack] = addListener.mock.lastCall!;
+    addListener.mockRestore();
+    handleBack({type: 'hardwareBackPress', timeStamp: 0});
+
+    expect(
+      await phone.screen.findByText('Discard this counter?'),
+    ).toBeOnTheScreen();
   });
 
   it('stores nothing after Discard', async () => {

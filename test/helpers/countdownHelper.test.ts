@@ -10,13 +10,9 @@ import {
   describeSchedule,
 } from '../../lib/Helpers/countdownHelper';
 import {createSchedule} from '../support/scheduleBuilders';
+import {createLocale} from './localeBuilder';
 
-const LOCALE = {
-  languageTag: 'en-US',
-  timeZone: 'Europe/Rome',
-  uses24HourClock: true,
-  firstWeekday: 0,
-};
+const LOCALE = createLocale({timeZone: 'Europe/Rome', uses24HourClock: true});
 const ALL_DAY = {targetLocalDateTime: '2027-06-12T00:00', isAllDay: true};
 
 describe('getCountdownFigures for 12 June, 15:00', () => {

@@ -10,10 +10,10 @@ import {
   COUNTER_TEMPLATES,
 } from '../../lib/Helpers/counterTemplateHelper';
 import {validateDraft} from '../../lib/Helpers/draftValidationHelper';
-import {FakeLocale} from '../fakes/fakeSystem';
+import {createLocale} from './localeBuilder';
 
 const NOW_MS = Date.parse('2027-01-11T15:20:00Z');
-const locale = new FakeLocale().getLocaleSettings();
+const locale = createLocale();
 const BLANK_DRAFT = createDraft({colour: 'navy'}, NOW_MS, 'UTC');
 
 function validateChanges(changes: Partial<CounterDraft>) {
