@@ -3,7 +3,7 @@ import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {faPaste} from '@fortawesome/free-solid-svg-icons/faPaste';
 import {faRotate} from '@fortawesome/free-solid-svg-icons/faRotate';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import type {ScreenProps} from '../../../types/navigation';
 import {
   Button,
@@ -16,6 +16,10 @@ import {
 import {RecoveryCodeScanner} from './RecoveryCodeScanner';
 import {SwitchWarning} from './SwitchWarning';
 import {useRestoreForm} from './useRestoreForm';
+
+// Android keyboards learn no words from a password field.
+const CODE_KEYBOARD =
+  Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 type Props = ScreenProps<'RestoreIdentity'>;
 
@@ -49,16 +53,14 @@ export function RestoreIdentityModal({navigation}: Props) {
       }>
       <TextField
         label="Recovery code"
-        placeholder="XXXX-XXXX-XXXX-XXXX-XXXX-XXXXXX"
+        placeholder="26 letters and digits"
         value={form.text}
         error={form.error}
-        multiline
-        submitBehavior="blurAndSubmit"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
-        keyboardType="ascii-capable"
+        keyboardType={CODE_KEYBOARD}
         returnKeyType="go"
         onChangeText={form.changeText}
         onSubmitEditing={() => form.submitText(form.text)}

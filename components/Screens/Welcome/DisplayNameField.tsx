@@ -11,6 +11,7 @@ interface Props {
 export function DisplayNameField({form, isFocusedOnMount}: Props) {
   return (
     <TextField
+      ref={form.inputRef}
       containerStyle={styles.field}
       label="What should people call you?"
       placeholder="Your name or a nickname"

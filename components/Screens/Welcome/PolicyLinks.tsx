@@ -17,6 +17,9 @@ export function PolicyLinks() {
           isCompact
           onPress={() => openPolicy(context, 'terms')}
         />
+        <AppText variant="caption" tone="secondary">
+          and
+        </AppText>
         <Button
           label="Privacy policy"
           variant="text"
@@ -30,5 +33,10 @@ export function PolicyLinks() {
 
 const styles = StyleSheet.create({
   container: {marginTop: 'auto', marginBottom: -16},
-  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -12,12 +12,11 @@ function describeDeletion({stores}: AppContext): string {
   const {locale} = stores.system.getState();
   const ownedCount = device?.ownedCounterCount ?? 0;
   return [
-    'This erases your name and all you made, on every phone you use.',
+    "This can't be undone. It erases your name and all you made, on every phone you use.",
     ownedCount > 0 &&
       `The ${formatCount(ownedCount, 'counter', locale)} you own will be removed for all members.`,
     'Your changes to other people’s counters will read “Former member”.',
     device?.isPro && 'You can restore Pro from the store later.',
-    "This can't be undone.",
   ]
     .filter(Boolean)
     .join(' ');

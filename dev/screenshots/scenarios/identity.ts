@@ -1,6 +1,7 @@
 import type {Page} from 'playwright-core';
 import {createInviteToken} from '../../../lib/Domain/inviteLink';
 import {createRecoveryCode} from '../../../lib/Domain/recoveryCode';
+import {pressButton} from '../../../test/support/browser/gestures';
 import {createUpDownCounter} from '../../../test/support/counterBuilders';
 import {createTestDevice} from '../../../test/support/testDevice';
 import {createSampleCounters} from '../../seed/sampleCounters';
@@ -8,15 +9,11 @@ import type {Scenarios} from '../scenario';
 
 const LONGEST_NAME = 'Wilhelmina Montgomery-Whitwort';
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name}).click();
-}
-
 function waitForText(page: Page, text: string) {
   return page.getByText(text).filter({visible: true}).first().waitFor();
 }
 
-async function openSettingsRow(page: Page, name: string) {
+async function openSettingsRow(page: Page, name: string | RegExp) {
   await page.getByRole('tab', {name: 'Settings'}).click();
   await pressButton(page, name);
 }
@@ -146,7 +143,7 @@ export default {
   async longestName(openPhone) {
     const device = await createTestDevice({displayName: LONGEST_NAME});
     const {page, capture} = await openPhone({device});
-    await openSettingsRow(page, 'Change your name');
+    await openSettingsRow(page, /^Change your name/);
     await capture('name-editor');
     await pressButton(page, 'Close');
     await pressButton(page, 'Your data');
