@@ -87,9 +87,9 @@ export function CounterFormModal({navigation, route}: Props) {
         />
       )}
       {isNew && <TypePicker {...fieldProps} />}
+      {isNew && <TemplateChips {...fieldProps} />}
       <DraftPreview settings={form.settings} storedCounter={storedCounter} />
       <NameField {...fieldProps} />
-      {isNew && <TemplateChips {...fieldProps} />}
       <ColourPicker {...fieldProps} />
       <View
         onLayout={({nativeEvent}) => {

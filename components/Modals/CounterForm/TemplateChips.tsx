@@ -33,6 +33,6 @@ export function TemplateChips({draft, onChange}: DraftFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  scroll: {flexGrow: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -8},
+  scroll: {flexGrow: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -6},
   row: {alignItems: 'center', gap: 8, paddingHorizontal: SCREEN_MARGIN + 4},
 });

@@ -6,17 +6,10 @@ import {
 import type {CountdownInfo} from '../../../../lib/Domain/counter';
 import {MINUTE_MS, SECOND_MS} from '../../../../lib/Domain/durations';
 import {getCountdownFigures} from '../../../../lib/Helpers/countdownFigureHelper';
-import {GRADIENT_COLOURS, MAX_DISPLAY_FONT_SCALE} from '../../../../styles';
-import {
-  AppText,
-  COUNTER_ICONS,
-  Icon,
-  ProgressRing,
-  RollingNumber,
-  StatTile,
-} from '../../../Controls';
+import {StatTile} from '../../../Controls';
 import {useLocale} from '../../../Hooks/storeHooks';
 import {useNow} from '../../../Hooks/useNow';
+import {NumberRing} from '../NumberRing';
 import {useCountdownUnit} from './useCountdownUnit';
 
 interface Props {
@@ -24,8 +17,6 @@ interface Props {
   occurrence: Occurrence;
   ringSize: number;
 }
-
-const LARGE_RING_SIZE = 250;
 
 /** The ring and the ticking figures of an upcoming event. In the last minute the ring empties. */
 export function CountdownDial({counter, occurrence, ringSize}: Props) {
@@ -53,29 +44,15 @@ export function CountdownDial({counter, occurrence, ringSize}: Props) {
         role="timer"
         aria-label={`${main.text} ${caption}`}
         style={styles.ring}>
-        <ProgressRing
-          progress={progress}
+        <NumberRing
           size={ringSize}
-          strokeWidth={Math.round(ringSize * 0.058)}>
-          <Icon
-            icon={COUNTER_ICONS[counter.icon]}
-            size={ringSize * 0.11}
-            color={GRADIENT_COLOURS.text}
-          />
-          <RollingNumber
-            value={main.count}
-            text={ringFigures.map(({text}) => text).join(':')}
-            maxFontSize={ringSize * (main.unit === 'second' ? 0.44 : 0.38)}
-            maxWidth={ringSize * 0.76}
-          />
-          <AppText
-            variant={ringSize > LARGE_RING_SIZE ? 'heading' : 'label'}
-            tone="onGradient"
-            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-            style={styles.caption}>
-            {caption}
-          </AppText>
-        </ProgressRing>
+          progress={progress}
+          icon={counter.icon}
+          value={main.count}
+          text={ringFigures.map(({text}) => text).join(':')}
+          caption={caption}
+          fontScale={main.unit === 'second' ? 0.44 : undefined}
+        />
       </View>
       {!isLastHour && (
         <View style={styles.tiles}>
@@ -94,6 +71,5 @@ export function CountdownDial({counter, occurrence, ringSize}: Props) {
 
 const styles = StyleSheet.create({
   ring: {alignSelf: 'center', marginBottom: 4},
-  caption: {marginTop: -4, marginBottom: 6},
   tiles: {flexDirection: 'row', gap: 8},
 });
