@@ -37,7 +37,7 @@ export function ReachedEvent({counter, status, nowMs, ringSize}: Props) {
           color={GRADIENT_COLOURS.text}
         />
       </ProgressRing>
-      <View aria-live="polite" style={styles.title}>
+      <View collapsable={false} aria-live="polite" style={styles.title}>
         <AppText role="heading" variant="title" tone="onGradient" isCentered>
           {status.phase === 'today' ? 'Today' : 'Event passed'}
         </AppText>
