@@ -1,4 +1,5 @@
 import {MAX_COUNTER_NAME_LENGTH, MAX_VALUE} from '../../../lib/Domain/limits';
+import {pressButton} from '../../../test/support/browser/gestures';
 import {
   createCountdown,
   createDaysSinceCounter,
@@ -12,7 +13,7 @@ import type {ScenarioPhone, Scenarios} from '../scenario';
 
 async function openWidgetHelp({page}: ScenarioPhone) {
   await page.getByRole('tab', {name: 'Settings'}).click();
-  await page.getByRole('button', {name: 'Widgets and shortcuts'}).click();
+  await pressButton(page, 'Widgets and shortcuts');
   await page.getByText('Add a widget', {exact: true}).waitFor();
 }
 
