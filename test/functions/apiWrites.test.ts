@@ -74,6 +74,17 @@ describe('POST /v1/counters/{id}/changes', () => {
     ).toBe(7);
   });
 
+  it("applies a widget's retry once after its phone key was replaced", async () => {
+    const headers = {'Idempotency-Key': 'tap-1'};
+    const oldClient = await createApiClient(device, 'phone');
+    await postChange(1, headers, oldClient.sendRequest);
+    const newClient = await createApiClient(device, 'phone');
+
+    const {body} = await postChange(1, headers, newClient.sendRequest);
+
+    expect(body.value).toBe(6);
+  });
+
   it.each([
     ['phone', 'widget', 'widget'],
     ['phone', 'shortcut', 'shortcut'],

@@ -11,7 +11,8 @@ import {HttpError} from '../http/httpError';
 import {countRequest} from './rateLimit';
 
 export interface ApiContext extends CallerContext {
-  keyId: string;
+  /** Requests with the same scope and Idempotency-Key are one operation. */
+  idempotencyScope: string;
 }
 
 const SOURCE_HEADER = 'X-Countalong-Source';
@@ -62,5 +63,7 @@ export async function authenticateRequest(
     sessionVersion: device.sessionVersion,
     source: getSource(key, request),
   };
-  return {...dependencies, caller, keyId: key.id};
+  // A phone's key can be replaced between a widget's request and its retry.
+  const idempotencyScope = key.kind === 'phone' ? device.id : key.id;
+  return {...dependencies, caller, idempotencyScope};
 }

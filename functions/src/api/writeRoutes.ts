@@ -17,15 +17,14 @@ import {
   setBodySchema,
 } from './requestSchemas';
 
-/** `opId` depends on `keyId`, so that two API keys can use the same Idempotency-Key. */
-function parseOperation({keyId}: ApiContext, request: Request) {
+function parseOperation({idempotencyScope}: ApiContext, request: Request) {
   const {counterId} = parseInput(counterPathSchema, request.params);
   const headers = {[IDEMPOTENCY_HEADER]: request.get(IDEMPOTENCY_HEADER)};
   const idempotencyKey = parseInput(idempotencySchema, headers)[
     IDEMPOTENCY_HEADER
   ];
   const opId = idempotencyKey
-    ? hashSecret(`${keyId}:${idempotencyKey}`)
+    ? hashSecret(`${idempotencyScope}:${idempotencyKey}`)
     : createUuid();
   return {counterId, opId};
 }
