@@ -9,15 +9,18 @@ function loadPreviewConfig() {
   return loadConfig({config: resolveFromRoot('dev/metro.config.js')});
 }
 
-/** Writes the phone's development bundle, which keeps React's warnings, for Playwright to load. */
-export async function buildPhoneBundle(): Promise<void> {
-  mkdirSync(path.dirname(PHONE_BUNDLE_PATH), {recursive: true});
+/** Writes the phone's bundle for Playwright to load. The default, a development build, keeps React's warnings. */
+export async function buildPhoneBundle({
+  isRelease = false,
+  outputPath = PHONE_BUNDLE_PATH,
+} = {}): Promise<void> {
+  mkdirSync(path.dirname(outputPath), {recursive: true});
   await runBuild(await loadPreviewConfig(), {
     entry: 'dev/preview/phone/phoneEntry.tsx',
     platform: 'web',
-    dev: true,
+    dev: !isRelease,
     minify: false,
-    bundleOut: PHONE_BUNDLE_PATH,
+    bundleOut: outputPath,
   });
 }
 

@@ -30,6 +30,8 @@ export interface EmulatorOptions {
   host?: string;
   /** Data is imported from this directory at start and exported to it at exit. */
   dataDirectory?: string;
+  /** Source file of the emulated functions, relative to the repository's root. */
+  functionsEntry?: string;
   /** Rebuilds the functions when a source file changes. */
   isWatching?: boolean;
   onLine?(line: string): void;
@@ -68,10 +70,14 @@ function writeProject(directory: string, host: string, portOffset: number) {
   });
 }
 
-async function buildFunctions(directory: string, isWatching: boolean) {
+async function buildFunctions(
+  entry: string,
+  directory: string,
+  isWatching: boolean,
+) {
   const build = await context(
     createFunctionsBuildOptions(
-      'dev/functions/emulatorEntry.ts',
+      entry,
       path.join(directory, 'functions/index.js'),
     ),
   );
@@ -120,6 +126,7 @@ export async function startEmulators({
   portOffset,
   host = LOOPBACK_HOST,
   dataDirectory,
+  functionsEntry = 'dev/functions/emulatorEntry.ts',
   isWatching = false,
   onLine,
 }: EmulatorOptions): Promise<void> {
@@ -128,7 +135,7 @@ export async function startEmulators({
   const logPath = path.join(directory, 'emulators.log');
   writeProject(directory, host, portOffset);
   writeFileSync(logPath, '');
-  await buildFunctions(directory, isWatching);
+  await buildFunctions(functionsEntry, directory, isWatching);
 
   // The CLI keeps its hub locator file, one per project ID, in TMPDIR.
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'countalong-'));

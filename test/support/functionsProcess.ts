@@ -13,12 +13,25 @@ export interface FunctionsProcess {
   kill(): void;
 }
 
-export async function startFunctionsProcess(): Promise<FunctionsProcess> {
-  const child = fork(resolveFromRoot('test/support/functionsProcessEntry.ts'), {
-    execArgv: ['--import', 'tsx'],
-    env: process.env,
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  });
+export interface FunctionsProcessOptions {
+  /** Added to every commit, for the replication that the emulator lacks. */
+  commitDelayMs?: number;
+  /** False commits each request on its own. */
+  hasGroupCommit?: boolean;
+}
+
+export async function startFunctionsProcess(
+  options: FunctionsProcessOptions = {},
+): Promise<FunctionsProcess> {
+  const child = fork(
+    resolveFromRoot('test/support/functionsProcessEntry.ts'),
+    [JSON.stringify(options)],
+    {
+      execArgv: ['--import', 'tsx'],
+      env: process.env,
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    },
+  );
   const killProcess = () => void child.kill('SIGKILL');
   addTestCleanup(killProcess);
   const [port] = await once(child, 'message');
