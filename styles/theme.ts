@@ -8,8 +8,8 @@ export interface Theme {
   colours: Colours;
 }
 
-export const LIGHT_THEME: Theme = {isDark: false, colours: LIGHT_COLOURS};
-export const DARK_THEME: Theme = {isDark: true, colours: DARK_COLOURS};
+const LIGHT_THEME: Theme = {isDark: false, colours: LIGHT_COLOURS};
+const DARK_THEME: Theme = {isDark: true, colours: DARK_COLOURS};
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;

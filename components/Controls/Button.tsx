@@ -17,14 +17,7 @@ import {AppText} from './AppText';
 import {Icon, type IconDefinition} from './Icon';
 import {ScalePressable} from './ScalePressable';
 
-type Variant =
-  | 'primary'
-  | 'tinted'
-  | 'text'
-  | 'destructive'
-  | 'destructiveText'
-  | 'onGradient'
-  | 'onGradientText';
+type Variant = 'primary' | 'tinted' | 'text' | 'destructive' | 'onGradient';
 
 interface Props {
   label: string;
@@ -63,12 +56,10 @@ export function Button({
     tinted: {color: onTint, backgroundColor: tint},
     text: {color: onTint},
     destructive: {color: colours.onDanger, backgroundColor: colours.danger},
-    destructiveText: {color: colours.danger},
     onGradient: {
       color: GRADIENT_COLOURS.text,
       backgroundColor: GRADIENT_COLOURS.shade,
     },
-    onGradientText: {color: GRADIENT_COLOURS.text},
   };
   const {color, backgroundColor} = variantColours[variant];
   const isSmall = isCompact || backgroundColor === undefined;

@@ -1,4 +1,3 @@
-import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
@@ -12,7 +11,7 @@ import {ScalePressable} from './ScalePressable';
 interface Props {
   message: string;
   title?: string;
-  tone?: 'info' | 'warning' | 'danger' | 'success';
+  tone?: 'info' | 'warning' | 'danger';
   icon?: IconDefinition;
   actions?: {label: string; onPress(): void}[];
   style?: StyleProp<ViewStyle>;
@@ -42,11 +41,6 @@ export function Notice({
       color: colours.danger,
       backgroundColor: colours.dangerTint,
       defaultIcon: faCircleExclamation,
-    },
-    success: {
-      color: colours.success,
-      backgroundColor: colours.successTint,
-      defaultIcon: faCircleCheck,
     },
   }[tone];
   return (

@@ -11,7 +11,8 @@ import {getNextSort, getSortChanges, UNGROUPED_NAME} from '../Domain/groups';
 import {createUuid} from '../Domain/random';
 import {requireSession, runAction} from './actionService';
 import type {AppContext} from './appContext';
-import {showDialog} from './overlayService';
+import {updateMembership} from './counterService';
+import {showDialog, showToast} from './overlayService';
 
 async function runGroupWrite(
   context: AppContext,
@@ -88,6 +89,16 @@ export async function deleteGroup(
       deleteGroupDocument(context.database, group.id),
     )
   );
+}
+
+export async function moveCounterToGroup(
+  context: AppContext,
+  counterId: string,
+  groupId: string | null,
+): Promise<void> {
+  if (await updateMembership(context, counterId, {groupId})) {
+    showToast(context, {message: 'Counter moved', tone: 'success'});
+  }
 }
 
 export function toggleSection({stores}: AppContext, sectionId: string): void {

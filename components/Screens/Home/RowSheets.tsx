@@ -1,4 +1,4 @@
-import {updateMembership} from '../../../lib/Services/counterService';
+import {moveCounterToGroup} from '../../../lib/Services/groupService';
 import type {CounterEntry} from '../../../lib/Stores/counterStore';
 import {MenuSheet} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
@@ -37,7 +37,7 @@ export function RowSheets({sheet, entries, onChange}: Props) {
     <GroupPickerSheet
       isVisible
       groupId={entry.membership.groupId}
-      onSelect={groupId => updateMembership(context, counterId, {groupId})}
+      onSelect={groupId => moveCounterToGroup(context, counterId, groupId)}
       onClose={() => onChange(null)}
     />
   );
