@@ -47,6 +47,7 @@ export function Notice({
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
+      collapsable={false}
       style={[styles.notice, {backgroundColor}, style]}>
       <View style={styles.icon}>
         <Icon icon={icon ?? defaultIcon} size={16} color={color} />

@@ -1,6 +1,7 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {
+  AccessibilityInfo,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
@@ -45,6 +46,11 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {backdropStyle, panelStyle, dragGesture} = useSheetMotion(onClose);
+
+  // VoiceOver and TalkBack do not announce an overlay that is not a native modal.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   // A tap meant to hide the keyboard must not discard what was typed.
   function handleBackdropPress() {

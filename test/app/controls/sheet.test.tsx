@@ -1,6 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {BackHandler, Keyboard, Platform} from 'react-native';
+import {AccessibilityInfo, BackHandler, Keyboard, Platform} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   Button,
@@ -54,6 +54,14 @@ test('hides the screen from screen readers while it is open', () => {
   expect(screen.queryByRole('button', {name: 'Add a note'})).toBeNull();
   fireEvent.press(screen.getByRole('button', {name: 'Close'}));
   expect(screen.getByRole('button', {name: 'Add a note'})).toBeOnTheScreen();
+});
+
+test('announces its title when it opens', () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  openSheet();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Note',
+  );
 });
 
 test('closes on a backdrop press', () => {

@@ -1,7 +1,7 @@
 import {fireEvent} from '@testing-library/react-native';
 import type {Group, Membership} from '../../../lib/Domain/documents';
 import {MAX_GROUP_NAME_LENGTH, MAX_GROUPS} from '../../../lib/Domain/limits';
-import {readDocuments} from '../../support/admin';
+import {adminFirestore, readDocuments} from '../../support/admin';
 import {addMember, createUpDownCounter} from '../../support/counterBuilders';
 import {createGroup} from '../../support/groupBuilders';
 import {renderApp, type RenderedPhone} from '../../support/renderApp';
@@ -84,11 +84,17 @@ describe('creating a group', () => {
 
   test('refuses a group beyond MAX_GROUPS', async () => {
     const device = await createTestDevice();
-    await Promise.all(
-      Array.from({length: MAX_GROUPS}, (_, index) =>
-        createGroup(device, `Group ${index}`, index),
-      ),
-    );
+    const batch = adminFirestore.batch();
+    for (let sort = 0; sort < MAX_GROUPS; sort += 1) {
+      const id = `${device.deviceId}-${sort}`;
+      batch.create(adminFirestore.doc(`groups/${id}`), {
+        id,
+        ownerDeviceId: device.deviceId,
+        name: `Group ${sort}`,
+        sort,
+      });
+    }
+    await batch.commit();
     const phone = await renderApp({device});
     await pressControl(phone, 'Groups');
     await phone.screen.findByText('Group 0');
