@@ -30,6 +30,8 @@ export function startSystemSync({
   }
 
   ticker.setRunning(true);
+  // On Android, Firestore outlives the activity, whose context may have stopped while offline.
+  resetConnection(database, system.getState().isConnected);
   return combineSubscriptions([
     subscribeToSelection(
       system,
