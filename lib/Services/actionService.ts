@@ -59,6 +59,20 @@ export async function requireSession(context: AppContext): Promise<string> {
   throw new ApiError(reason, `session status is ${status}, expected signed_in`);
 }
 
+/**
+ * `requireSession` for a direct Firestore write, which an unreachable server
+ * would leave queued in memory until the app closes and loses it.
+ */
+export async function requireReachableSession(
+  context: AppContext,
+): Promise<string> {
+  const deviceId = await requireSession(context);
+  if (!context.stores.system.getState().isServerReachable) {
+    throw new ApiError('unreachable', 'isServerReachable is false');
+  }
+  return deviceId;
+}
+
 /** Calls a function as the signed-in device. Rejects with an ApiError. */
 export async function callServer<Name extends CallableName>(
   context: AppContext,

@@ -1,6 +1,6 @@
 import {updateDevice} from '../Apis/accountApi';
 import type {NotificationSettings} from '../Domain/documents';
-import {requireSession, runAction} from './actionService';
+import {requireReachableSession, runAction} from './actionService';
 import type {AppContext} from './appContext';
 import {selectNotificationSettings} from './notificationDelivery';
 
@@ -9,7 +9,7 @@ export async function updateNotificationSettings(
   changes: Partial<NotificationSettings>,
 ): Promise<void> {
   await runAction(context, async () => {
-    const deviceId = await requireSession(context);
+    const deviceId = await requireReachableSession(context);
     const current = selectNotificationSettings(
       context.stores.account.getState(),
     );

@@ -2,7 +2,7 @@ import {writeReminders} from '../Apis/reminderApi';
 import type {Reminder} from '../Domain/documents';
 import {getReminderKey, type ReminderTime} from '../Domain/reminders';
 import type {Unsubscribe} from '../Platform/system';
-import {requireSession, runAction} from './actionService';
+import {requireReachableSession, runAction} from './actionService';
 import type {AppContext} from './appContext';
 import {requestNotificationPermission} from './notificationPermissionService';
 import {combineSubscriptions, subscribeToSelection} from './subscriptions';
@@ -15,7 +15,7 @@ export async function saveReminders(
 ): Promise<boolean> {
   const {account, system} = context.stores;
   const {isOk} = await runAction(context, async () => {
-    const deviceId = await requireSession(context);
+    const deviceId = await requireReachableSession(context);
     if (
       times.length > 0 &&
       system.getState().notificationPermission === 'undetermined'
