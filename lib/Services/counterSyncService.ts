@@ -10,6 +10,7 @@ import type {Membership} from '../Domain/documents';
 import {SECOND_MS} from '../Domain/durations';
 import type {Unsubscribe} from '../Platform/system';
 import type {AppContext} from './appContext';
+import {showToast} from './overlayService';
 import {showDroppedChanges} from './refusalService';
 
 /** A reconnect serves from the cache for a moment, which must not flash the offline banner. */
@@ -35,6 +36,11 @@ function removeCounter(context: AppContext, counterId: string): void {
       unsavedCount,
       'counter_removed',
     );
+  } else {
+    showToast(context, {
+      message: `Counter removed: “${record.counter.name}”`,
+      tone: 'info',
+    });
   }
 }
 
