@@ -74,8 +74,9 @@ function findRepeatAfter(
   schedule: Target & {recurrence: Recurrence},
   afterMs: number,
 ): Occurrence {
-  const elapsedMs = afterMs - getTargetInstant(schedule);
-  // An occurrence is never a whole period away from its mean position, so this skips none.
+  // Reading the first occurrence as UTC saves its zone look-ups. An occurrence is
+  // still never a whole period away from its mean position, so this skips none.
+  const elapsedMs = afterMs - Date.parse(`${schedule.targetLocalDateTime}:00Z`);
   const meanPeriodMs = PERIODS[schedule.recurrence].meanDays * DAY_MS;
   const lowerBoundIndex = Math.max(0, Math.floor(elapsedMs / meanPeriodMs));
   let occurrence = getOccurrence(schedule, lowerBoundIndex);
