@@ -37,6 +37,7 @@ export * from './Pill';
 export * from './PortalHost';
 export * from './ProgressBar';
 export * from './ProgressRing';
+export * from './QrCode';
 export * from './RollingNumber';
 export * from './RowPressable';
 export * from './ScalePressable';

@@ -5,7 +5,6 @@ import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import {useCallback, useEffect, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {getLocalDate} from '../../../lib/Domain/calendarDate';
 import type {CounterInfo} from '../../../lib/Domain/counter';
 import type {InviteRole} from '../../../lib/Domain/documents';
@@ -21,7 +20,7 @@ import {
   watchRevocation,
 } from '../../../lib/Services/inviteService';
 import {LIGHT_COLOURS} from '../../../styles';
-import {Button, Card, Icon, ListRow, TileButton} from '../../Controls';
+import {Button, Card, Icon, ListRow, QrCode, TileButton} from '../../Controls';
 import {useLocale} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {useServerQuery} from '../../Hooks/useServerQuery';
@@ -101,7 +100,7 @@ export function InviteLinkPanel({counter, role}: Props) {
         counter={counter}
         caption={`Works until ${formatShortDate(expiryDate, context.ticker.getNowMs(), locale)}`}>
         <View accessible role="img" aria-label="Invite QR code">
-          <QRCode value={link} size={QR_SIZE} color={LIGHT_COLOURS.text} />
+          <QrCode value={link} size={QR_SIZE} />
         </View>
       </InviteCard>
       <View style={styles.actions}>

@@ -1,11 +1,10 @@
 import {faCopy} from '@fortawesome/free-solid-svg-icons/faCopy';
 import {StyleSheet, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {formatRecoveryCode} from '../../../lib/Domain/recoveryCode';
 import {showToast} from '../../../lib/Services/overlayService';
 import {dismissRecoveryCard} from '../../../lib/Services/recoveryService';
 import {MONOSPACE_FONT_FAMILY, RADII} from '../../../styles';
-import {AppText, Button, Card} from '../../Controls';
+import {AppText, Button, Card, QrCode} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 
 interface Props {
@@ -32,7 +31,7 @@ export function RecoveryCodeView({code}: Props) {
         role="img"
         aria-label="Recovery code as a QR code"
         style={styles.qrCode}>
-        <QRCode value={formattedCode} size={176} quietZone={16} />
+        <QrCode value={formattedCode} size={176} quietZone={3} />
       </View>
       <AppText variant="heading" isCentered selectable style={styles.code}>
         {formattedCode.replace(/^(.{14})-/, '$1\n')}

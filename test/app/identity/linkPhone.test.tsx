@@ -1,4 +1,4 @@
-import QRCode from 'react-native-qrcode-svg';
+import {QrCode} from '../../../components/Controls';
 import type {ApiKey} from '../../../lib/Domain/documents';
 import {
   formatRecoveryCode,
@@ -43,7 +43,7 @@ describe('recovery code', () => {
     await openSettingsRow(phone, 'Use on another phone');
 
     expect(await findShownCode(phone)).toBe(device.recoveryCode);
-    const {value} = phone.screen.UNSAFE_getByType(QRCode).props;
+    const {value} = phone.screen.UNSAFE_getByType(QrCode).props;
     expect(parseRecoveryCode(value)).toBe(device.recoveryCode);
   });
 
