@@ -10,6 +10,7 @@ import {createCrashReporter} from './lib/Apis/crashApi';
 import {createFirebaseClients} from './lib/Apis/firebaseClients';
 import {createPushMessageSource} from './lib/Apis/pushMessageApi';
 import {registerHeadlessTask} from './lib/Platform/Native/backgroundTasks';
+import {registerBackgroundTimers} from './lib/Platform/Native/backgroundTimers';
 import {createNativePlatform} from './lib/Platform/Native/nativePlatform';
 import {authStorage} from './lib/Platform/Native/storage';
 import type {AppConfig} from './lib/Platform/platformServices';
@@ -39,6 +40,7 @@ export function registerApp(services: Services): void {
   AppRegistry.registerComponent(appName, () => () => (
     <App services={services} />
   ));
+  registerBackgroundTimers();
   registerHeadlessTask(
     () => runBackgroundSync(services),
     services.crashReporter,

@@ -54,7 +54,7 @@ function checkAndroidModules(): void {
   const kotlin = listFiles([KOTLIN_ROOT], /Module\.kt$/).map(readText);
   const specFiles = listFiles(
     [`${OUTPUT_DIRECTORY}/codegen`],
-    /\/Native(Billing|WidgetBridge|QrDecoderAndroid)Spec\.java$/,
+    /\/Native(BackgroundTimersAndroid|Billing|WidgetBridge|QrDecoderAndroid)Spec\.java$/,
   );
   for (const specFile of specFiles) {
     const specName = path.basename(specFile, '.java');
@@ -62,7 +62,7 @@ function checkAndroidModules(): void {
       ...readText(specFile).matchAll(/abstract void (\w+)\((.*)\)/g),
     ].map(
       ([, name, parameters]) =>
-        `override fun ${name}(${parameters!.replace(/(\w+) (\w+)/g, '$2: $1')})`,
+        `override fun ${name}(${parameters!.replace(/(\w+) (\w+)/g, '$2: $1').replace(/\bdouble\b/g, 'Double')})`,
     );
     const source = kotlin.find(text => text.includes(`: ${specName}(`)) ?? '';
     requireAll(signatures, source, `The Kotlin subclass of ${specName}`);

@@ -1,6 +1,7 @@
 import BackgroundFetch from 'react-native-background-fetch';
 import type {CrashReporter} from '../crashReporter';
 import type {BackgroundTasks} from '../pushService';
+import {resumeBackgroundTimers} from './backgroundTimers';
 
 type Task = () => Promise<void>;
 
@@ -13,6 +14,7 @@ const FETCH_CONFIG = {
 };
 
 function runTask(task: Task, taskId: string, crashReporter: CrashReporter) {
+  resumeBackgroundTimers();
   return task()
     .catch(error => crashReporter.reportError(error))
     .finally(() => BackgroundFetch.finish(taskId));
