@@ -78,6 +78,10 @@ test('disables backup and names the data extraction rules', () => {
   });
 });
 
+test('keeps the left-to-right layout that its English text and chevrons assume', () => {
+  expect(application.attributes['android:supportsRtl']).toBe('false');
+});
+
 test.each(['cloud-backup', 'device-transfer'])(
   'excludes all storage from %s',
   tag => {
