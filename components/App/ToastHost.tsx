@@ -10,12 +10,12 @@ import {useStore} from 'zustand';
 import {SECOND_MS} from '../../lib/Domain/durations';
 import {dismissToast} from '../../lib/Services/overlayService';
 import type {Toast} from '../../lib/Stores/overlayStore';
-import {SCREEN_MARGIN} from '../../styles';
+import {BUTTON_HEIGHT, SCREEN_MARGIN, SECTION_GAP} from '../../styles';
 import {useAppContext} from '../Hooks/useAppContext';
 import {ToastView} from './ToastView';
 
-/** Clears the tab bar and a screen's pinned button. */
-const BOTTOM_OFFSET = 76;
+/** Clears the tab bar, and the two pinned buttons of a screen or a dialog. */
+const BOTTOM_OFFSET = 2 * BUTTON_HEIGHT + SECTION_GAP;
 const READING_MS_PER_CHARACTER = 50;
 
 function getDisplayDurationMs({message, action}: Toast): number {
