@@ -94,7 +94,7 @@ function listPlaces(zone: ZoneGroup): string[] {
   ];
 }
 
-/** Returns 0 for no match. Whole words outrank prefixes, and a zone's own city or country its other names. */
+/** Returns 0 for no match. Whole words outrank prefixes; then come a zone's own city or country, its other places, and its other names. */
 function scoreZone(zone: ZoneGroup, queryWords: string[]): number {
   const ownNames = `${formatZoneCity(zone.name)} ${zone.countryName}`;
   const allNames = [
@@ -111,10 +111,14 @@ function scoreZone(zone: ZoneGroup, queryWords: string[]): number {
   }
   const words = listWords(allNames);
   const isExact = queryWords.every(word => words.includes(word));
+  const isExactPlace = listPlaces(zone).some(
+    place => listWords(place).join() === queryWords.join(),
+  );
   return (
     1 +
-    (isExact ? 4 : 0) +
-    (matchesWords(ownNames, queryWords) ? 2 : 0) +
+    (isExact ? 8 : 0) +
+    (matchesWords(ownNames, queryWords) ? 4 : 0) +
+    (isExactPlace ? 2 : 0) +
     (MAJOR_ZONES.includes(zone.name) ? 1 : 0)
   );
 }

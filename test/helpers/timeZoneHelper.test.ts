@@ -17,6 +17,7 @@ describe('searchTimeZones', () => {
     ['Calcutta', 'Asia/Kolkata'],
     ['U.K.', 'Europe/London'],
     ['las vegas', 'America/Los_Angeles'],
+    ['hawaii', 'Pacific/Honolulu'],
     ['pacific time', 'America/Los_Angeles'],
     ['EST', 'America/New_York'],
     ['utc', 'UTC'],
