@@ -47,7 +47,7 @@ export const COUNTER_TEMPLATES: CounterTemplate[] = [
     icon: 'door-open',
     colour: 'navy',
     background: 'city',
-    min: '0',
+    // No `min`: it would clamp exits that arrive before an offline door's entries.
   },
   {
     name: 'Stock',

@@ -109,6 +109,14 @@ describe.each(COUNTER_TEMPLATES)('the template $name', template => {
 });
 
 describe('applyTemplate', () => {
+  it('gives Attendance no min that could clamp an exit', () => {
+    const template = COUNTER_TEMPLATES.find(({name}) => name === 'Attendance')!;
+
+    expect(
+      validateChanges(applyTemplate(BLANK_DRAFT, template)).settings,
+    ).toMatchObject({min: null});
+  });
+
   it.each([
     ['Rome', 'Rome'],
     ['Birthday', 'Trip'],
