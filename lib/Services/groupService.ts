@@ -1,5 +1,4 @@
 /** A member's own groups. Changes need a connection; names must be valid and normalized. */
-import {ApiError} from '../Apis/apiError';
 import {
   deleteGroupDocument,
   writeGroup,
@@ -9,7 +8,7 @@ import {
 import type {Group} from '../Domain/documents';
 import {getNextSort, getSortChanges, UNGROUPED_NAME} from '../Domain/groups';
 import {createUuid} from '../Domain/random';
-import {requireSession, runAction} from './actionService';
+import {requireReachableSession, runAction} from './actionService';
 import type {AppContext} from './appContext';
 import {updateMembership} from './counterService';
 import {showDialog, showToast} from './overlayService';
@@ -18,13 +17,9 @@ async function runGroupWrite(
   context: AppContext,
   write: (deviceId: string, groups: Group[]) => Promise<void>,
 ): Promise<boolean> {
-  const {account, system} = context.stores;
+  const {account} = context.stores;
   const {isOk} = await runAction(context, async () => {
-    const deviceId = await requireSession(context);
-    // Firestore would queue the write in memory, and lose it when the app closes.
-    if (!system.getState().isServerReachable) {
-      throw new ApiError('unreachable', 'isServerReachable is false');
-    }
+    const deviceId = await requireReachableSession(context);
     await write(deviceId, account.getState().groups);
   });
   return isOk;
