@@ -11,10 +11,12 @@ function describeDeletion({stores}: AppContext): string {
   const {device} = stores.account.getState();
   const {locale} = stores.system.getState();
   const ownedCount = device?.ownedCounterCount ?? 0;
+  const ownedCounters =
+    ownedCount === 1 ? 'counter' : formatCount(ownedCount, 'counter', locale);
   return [
     "This can't be undone. It erases your name and all you made, on every phone you use.",
     ownedCount > 0 &&
-      `The ${formatCount(ownedCount, 'counter', locale)} you own will be removed for all members.`,
+      `The ${ownedCounters} you own will be removed for all members.`,
     'Your changes to other people’s counters will read “Former member”.',
     device?.isPro && 'You can restore Pro from the store later.',
   ]
