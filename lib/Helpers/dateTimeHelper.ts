@@ -57,6 +57,8 @@ function formatWallClock(
     formatterCache.get(cacheKey) ??
     new Intl.DateTimeFormat(languageTag, {
       ...FORMATS[formatName],
+      // The month grid is Gregorian, whichever calendar the locale prefers.
+      calendar: 'gregory',
       timeZone: 'UTC',
     });
   formatterCache.set(cacheKey, formatter);

@@ -26,6 +26,12 @@ describe('formatDate', () => {
     ).toBe(expected);
   });
 
+  test('names Gregorian months in a locale that prefers another calendar', () => {
+    expect(
+      formatDate('2027-01-11', createLocale({languageTag: 'fa-IR'}), 'month'),
+    ).toBe('ژانویه');
+  });
+
   test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     'keeps the calendar date in %s',
     timeZone => {
