@@ -1,12 +1,13 @@
 import type {Page} from 'playwright-core';
 import {HOUR_MS} from '../../../lib/Domain/durations';
-import {MAX_SEND_TRIES, MAX_VALUE} from '../../../lib/Domain/limits';
+import {MAX_VALUE} from '../../../lib/Domain/limits';
 import {createUuid} from '../../../lib/Domain/random';
 import {
   backdateCounter,
   getPastNoon,
   insertEntries,
 } from '../../../test/support/activityBuilders';
+import {pressButton} from '../../../test/support/browser/gestures';
 import {
   addMember,
   applyDeltas,
@@ -15,6 +16,7 @@ import {
   getLocalDate,
 } from '../../../test/support/counterBuilders';
 import {createTestDevice} from '../../../test/support/testDevice';
+import {waitUntil} from '../../../test/support/waitUntil';
 import {createSampleCounters} from '../../seed/sampleCounters';
 import type {Scenarios} from '../scenario';
 
@@ -22,10 +24,6 @@ const LONGEST_COUNTER_NAME =
   'Visitors through the north entrance of the winter exhibition';
 const LONGEST_MEMBER_NAME = 'Maximiliana Featherstonehaugh';
 const HOURLY_DELTAS = [4, 9, 21, 34, 28, -6, 40, 22, 12, 30, 18, 8];
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).last().click();
-}
 
 function openCounter(page: Page, name: string) {
   return pressButton(page, new RegExp(`^${name}, `));
@@ -163,7 +161,10 @@ export default {
   async offline(openPhone) {
     const sam = await createTestDevice();
     await createUpDownCounter(sam, {colour: 'orange', target: 50});
-    const {page, capture, control} = await openPhone({device: sam});
+    const {page, capture, control} = await openPhone({
+      device: sam,
+      setUp: ({network}) => network.dropRequests('changeCounter'),
+    });
     await page.getByText('Push-ups').waitFor();
     await control(({connectivity}) => connectivity.setConnected(false));
     await openCounter(page, 'Push-ups');
@@ -171,17 +172,13 @@ export default {
     await pressButton(page, 'Add 1');
     await capture('offline');
 
-    await control(({network, connectivity}) => {
-      network.dropRequests('changeCounter');
-      connectivity.setConnected(true);
+    // Reconnecting ends the backoff, so each poll uses one try.
+    await waitUntil(async () => {
+      await control(({connectivity}) => connectivity.setConnected(false));
+      await control(({connectivity}) => connectivity.setConnected(true));
+      return page.getByRole('button', {name: 'Retry'}).isVisible();
     });
     await page.getByText('No changes yet').waitFor();
-    // Advancing the page's timers skips the backoff between tries.
-    await page.clock.install();
-    for (let index = 0; index < 2 * MAX_SEND_TRIES; index += 1) {
-      await page.clock.fastForward('00:30');
-    }
-    await page.getByRole('button', {name: 'Retry'}).waitFor();
     await capture('not-saved');
   },
 
