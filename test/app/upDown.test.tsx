@@ -192,7 +192,8 @@ describe('target', () => {
 
 test('a screen reader adjusts the counter and reads its value', async () => {
   const {phone} = await renderUpDownCounter({startValue: 999});
-  const getSlider = () => phone.screen.getByRole('slider', {name: 'Push-ups'});
+  const getSlider = () =>
+    phone.screen.getByRole('adjustable', {name: 'Push-ups'});
 
   fireEvent(getSlider(), 'accessibilityAction', {
     nativeEvent: {actionName: 'increment'},

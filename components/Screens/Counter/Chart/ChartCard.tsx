@@ -1,6 +1,6 @@
 import {faRankingStar} from '@fortawesome/free-solid-svg-icons/faRankingStar';
 import {useCallback, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getLocalDate} from '../../../../lib/Domain/calendarDate';
 import {
   listChartBuckets,
@@ -28,6 +28,7 @@ interface Props {
   counter: UpDownInfo;
 }
 
+const PERIOD_CONTROL_WIDTH = 200;
 const LABEL_INTERVALS = {today: 3, week: 1, month: 6};
 const EMPTY_MESSAGES = {
   today: 'No change today',
@@ -38,6 +39,7 @@ const EMPTY_MESSAGES = {
 export function ChartCard({counter}: Props) {
   const context = useAppContext();
   const locale = useLocale();
+  const {fontScale} = useWindowDimensions();
   const nowMs = useNow();
   const version = useSampledVersion(counter.id);
   const [period, setPeriod] = useState<ChartPeriod>('today');
@@ -70,7 +72,13 @@ export function ChartCard({counter}: Props) {
       <Card>
         <View style={styles.chart}>
           <View style={styles.header}>
-            <View style={styles.periods}>{periodControl}</View>
+            <View
+              style={[
+                styles.periods,
+                {width: PERIOD_CONTROL_WIDTH * Math.max(1, fontScale)},
+              ]}>
+              {periodControl}
+            </View>
             {totals && <PeriodTotals totals={totals} />}
           </View>
           {totals ? (
@@ -119,5 +127,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
-  periods: {width: 200},
+  periods: {maxWidth: '100%'},
 });

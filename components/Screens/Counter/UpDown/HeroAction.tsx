@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {
   GRADIENT_COLOURS,
-  MAX_DISPLAY_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   MIN_TOUCH_SIZE,
 } from '../../../../styles';
 import {
@@ -29,7 +29,7 @@ export function HeroAction({label, icon, onPress}: Props) {
         variant="captionStrong"
         tone="onGradient"
         isCentered
-        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </ScalePressable>

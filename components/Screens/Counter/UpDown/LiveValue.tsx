@@ -39,7 +39,8 @@ export function LiveValue({counter, canEdit, maxFontSize}: Props) {
 
   const accessibilityProps = canEdit
     ? ({
-        role: 'slider',
+        // iOS maps `role: 'slider'` to no trait.
+        accessibilityRole: 'adjustable',
         'aria-label': counter.name,
         'aria-valuetext': text,
         accessibilityActions: ADJUST_ACTIONS,
