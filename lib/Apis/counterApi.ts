@@ -1,4 +1,11 @@
-import {collection, doc, orderBy, query, where} from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
 import type {Counter, Streak} from '../Domain/counter';
 import {settingsFields} from '../Domain/counterSettings';
 import type {Membership} from '../Domain/documents';
@@ -40,6 +47,21 @@ export function subscribeToCounter(
     data => data && listener(pickCounterFields(data)),
     onAccessDenied,
   );
+}
+
+/**
+ * Resolves to null if the counter is unreadable or the server unreachable. It
+ * shares the target of an open listener, which receives the same snapshot first.
+ */
+export async function fetchCounter(
+  {firestore}: Database,
+  counterId: string,
+): Promise<Counter | null> {
+  const snapshot = await getDocFromServer(
+    doc(firestore, 'counters', counterId),
+  ).catch(() => null);
+  const data = snapshot?.data();
+  return data ? pickCounterFields(data) : null;
 }
 
 export function subscribeToStreak(

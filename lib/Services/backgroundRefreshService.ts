@@ -1,3 +1,4 @@
+import {fetchCounter} from '../Apis/counterApi';
 import {resetConnection} from '../Apis/liveData';
 import {SECOND_MS} from '../Domain/durations';
 import type {Unsubscribe} from '../Platform/system';
@@ -8,6 +9,15 @@ import {waitForState} from './subscriptions';
 
 /** iOS ends a background task after 30 seconds. */
 const SYNC_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** The membership list arrives before the counters, whose cached dates and values can be stale. */
+async function waitForCurrentCounters({
+  stores,
+  database,
+}: AppContext): Promise<void> {
+  const counterIds = stores.counters.list.getState().memberCounterIds ?? [];
+  await Promise.all(counterIds.map(id => fetchCounter(database, id)));
+}
 
 /** Collects missed messages and renews the triggers, from the cache when the server is unreachable. */
 export async function refreshInBackground(context: AppContext): Promise<void> {
@@ -28,6 +38,7 @@ export async function refreshInBackground(context: AppContext): Promise<void> {
       SYNC_TIMEOUT_MS,
     )
   ) {
+    await waitForCurrentCounters(context);
     const messages = await services.push
       .fetchMessages(getMessageCursor(context))
       .catch(() => []);

@@ -1,5 +1,6 @@
 /** Shows the server's messages as notifications. */
 import {updateDevice} from '../Apis/accountApi';
+import {fetchCounter} from '../Apis/counterApi';
 import type {PushMessage} from '../Domain/documents';
 import {MINUTE_MS, SECOND_MS} from '../Domain/durations';
 import {composeNotification} from '../Helpers/notificationHelper';
@@ -47,9 +48,17 @@ async function showMessage(
     markDelivered(context, [id]);
     return;
   }
+  // The cached counter can still hold the date from before the move.
+  const counter =
+    content.kind === 'date_moved'
+      ? await fetchCounter(context.database, counterId)
+      : view.counter;
+  if (!counter) {
+    return;
+  }
   const settings = selectNotificationSettings(account.getState());
   const notification = composeNotification(
-    {id, counter: view.counter, content, at},
+    {id, counter, content, at},
     system.getState().locale,
     settings.hidesNames,
   );
