@@ -32,11 +32,21 @@ export function createRecord(
   };
 }
 
+// Records are immutable. One tap reads its record's state several times, and an offline queue can be long.
+const displayedStateCache = new WeakMap<CounterRecord, CounterWithStreak>();
+
 /** Returns the confirmed state with the pending operations applied in order. */
 export function getDisplayedState(record: CounterRecord): CounterWithStreak {
-  return record.pendingOps
-    .filter(({isOptimistic}) => isOptimistic)
-    .reduce<CounterWithStreak>(applyOperation, record);
+  const state =
+    displayedStateCache.get(record) ??
+    record.pendingOps
+      .filter(({isOptimistic}) => isOptimistic)
+      .reduce<CounterWithStreak>(applyOperation, {
+        counter: record.counter,
+        streak: record.streak,
+      });
+  displayedStateCache.set(record, state);
+  return state;
 }
 
 /**
