@@ -1,5 +1,10 @@
 /** Counts the document reads and writes of every Admin SDK client in this process. */
-import {Firestore, Query, WriteBatch} from 'firebase-admin/firestore';
+import {
+  Firestore,
+  Query,
+  WriteBatch,
+  type QuerySnapshot,
+} from 'firebase-admin/firestore';
 
 export interface FirestoreUsage {
   readCount: number;
@@ -27,13 +32,13 @@ export async function countFirestoreUsage(
 ): Promise<FirestoreUsage> {
   const usage = {readCount: 0, writeCount: 0};
   const restoreCallbacks = [
-    observeResults(Firestore.prototype, 'getAll', snapshots => {
+    observeResults(Firestore.prototype, 'getAll', (snapshots: unknown[]) => {
       usage.readCount += snapshots.length;
     }),
-    observeResults(Query.prototype, 'get', ({size}) => {
+    observeResults(Query.prototype, 'get', ({size}: QuerySnapshot) => {
       usage.readCount += Math.max(1, size);
     }),
-    observeResults(WriteBatch.prototype, 'commit', results => {
+    observeResults(WriteBatch.prototype, 'commit', (results: unknown[]) => {
       usage.writeCount += results.length;
     }),
   ];

@@ -1,0 +1,66 @@
+/** Counts what a headless phone persists and downloads. */
+import {collection, getDocsFromCache} from 'firebase/firestore';
+import {subscribe, unsubscribe} from 'node:diagnostics_channel';
+import type {Socket} from 'node:net';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import {ports} from '../../dev/environment';
+import {createActivityFeed} from '../../lib/Services/activityFeedService';
+import {getReadableHistoryStart} from '../../lib/Services/historyService';
+import {changeValue} from '../../lib/Services/operationService';
+import {addTestCleanup} from './cleanup';
+import type {HeadlessPhone} from './headlessPhone';
+import {waitUntil} from './waitUntil';
+
+/** Taps once on an offline `phone`, and returns the size of all the values that it stores as a result. */
+export async function countBytesPerTap(
+  {context, storage}: HeadlessPhone,
+  counterId: string,
+): Promise<number> {
+  await context.stores.flushStores();
+  const previousItems = new Map(storage.items);
+  changeValue(context, counterId, 1);
+  await yieldToEventLoop();
+  return [...storage.items]
+    .filter(([key, value]) => value !== previousItems.get(key))
+    .reduce((total, [, value]) => total + Buffer.byteLength(value), 0);
+}
+
+/** Opens the activity feed. The SDK's cache then holds every entry that its listener received. */
+export async function countFirstPageDocuments(
+  {context}: HeadlessPhone,
+  counterId: string,
+): Promise<number> {
+  const feed = createActivityFeed(context, counterId);
+  const unsubscribeFromFeed = feed.subscribe(getReadableHistoryStart(context));
+  await waitUntil(() => feed.store.getState().entries);
+  const {size} = await getDocsFromCache(
+    collection(context.database.firestore, 'activity'),
+  );
+  unsubscribeFromFeed();
+  return size;
+}
+
+/**
+ * Watches the connections that open from now on. The returned function counts
+ * the bytes that they receive from Firestore during `action`.
+ */
+export function watchFirestoreDownloads() {
+  const sockets: Socket[] = [];
+  const recordSocket = (message: unknown) => {
+    const {socket} = message as {socket: Socket};
+    socket.once(
+      'connect',
+      () => socket.remotePort === ports.firestore && sockets.push(socket),
+    );
+  };
+  subscribe('net.client.socket', recordSocket);
+  addTestCleanup(() => void unsubscribe('net.client.socket', recordSocket));
+  const getByteCount = () =>
+    sockets.reduce((total, {bytesRead}) => total + bytesRead, 0);
+
+  return async (action: () => Promise<unknown>): Promise<number> => {
+    const initialByteCount = getByteCount();
+    await action();
+    return getByteCount() - initialByteCount;
+  };
+}
