@@ -222,6 +222,15 @@ describe('Clicker', () => {
     await waitForDisplayedValue(phone, '1');
   });
 
+  test('says when the phone is offline', async () => {
+    const {phone} = await renderUpDownCounter();
+    await pressControl(phone, 'Clicker');
+
+    phone.goOffline();
+
+    expect(await phone.screen.findByText('Offline')).toBeOnTheScreen();
+  });
+
   test('keeps the screen awake until it closes', async () => {
     const {phone} = await renderUpDownCounter();
     await pressControl(phone, 'Clicker');

@@ -1,10 +1,11 @@
+import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {hasRole} from '../../../lib/Domain/roles';
-import {SCREEN_MARGIN, SECTION_GAP} from '../../../styles';
+import {SCREEN_MARGIN, SECTION_GAP, useTheme} from '../../../styles';
 import type {ScreenProps} from '../../../types/navigation';
-import {GradientSurface, ScreenFrame} from '../../Controls';
-import {useCounterEntry} from '../../Hooks/storeHooks';
+import {GradientSurface, Pill, ScreenFrame} from '../../Controls';
+import {useCounterEntry, useIsOffline} from '../../Hooks/storeHooks';
 import {useKeepAwake} from '../../Hooks/useKeepAwake';
 import {CounterTopBar} from '../../Screens/Counter/CounterTopBar';
 import {FailedChangesNotice} from '../../Screens/Counter/FailedChangesNotice';
@@ -21,6 +22,8 @@ export function ClickerModal({route, navigation}: Props) {
   const {counterId} = route.params;
   const entry = useCounterEntry(counterId);
   const insets = useSafeAreaInsets();
+  const isOffline = useIsOffline();
+  const {colours} = useTheme();
   useKeepAwake();
   if (entry?.counter.type !== 'up_down') {
     return <MissingCounter counterId={counterId} />;
@@ -31,11 +34,16 @@ export function ClickerModal({route, navigation}: Props) {
 
   return (
     <ScreenFrame heroColour={counter.colour}>
-      <CounterTopBar
-        counter={counter}
-        exit="close"
-        onExit={navigation.goBack}
-      />
+      <CounterTopBar counter={counter} exit="close" onExit={navigation.goBack}>
+        {isOffline && (
+          <Pill
+            label="Offline"
+            icon={faCloudArrowUp}
+            color={colours.warning}
+            backgroundColor={colours.warningTint}
+          />
+        )}
+      </CounterTopBar>
       <GradientSurface
         testID="clicker"
         colour={counter.colour}

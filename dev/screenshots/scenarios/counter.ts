@@ -171,11 +171,18 @@ export default {
     await pressButton(page, 'Add 1');
     await pressButton(page, 'Add 1');
     await capture('offline');
+    await pressButton(page, 'Clicker');
+    await capture('clicker-offline');
+    await pressButton(page, 'Close');
 
-    // Reconnecting ends the backoff, so each poll uses one try.
+    // Reconnecting ends the backoff, and a try counts once the phone is online.
     await waitUntil(async () => {
       await control(({connectivity}) => connectivity.setConnected(false));
       await control(({connectivity}) => connectivity.setConnected(true));
+      await page
+        .getByText(/^You're offline/)
+        .last()
+        .waitFor({state: 'hidden'});
       return page.getByRole('button', {name: 'Retry'}).isVisible();
     });
     await page.getByText('No changes yet').waitFor();
