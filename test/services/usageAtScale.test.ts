@@ -12,7 +12,7 @@ import {startPhoneWithCounter} from '../support/headlessCounters';
 import {
   countBytesPerTap,
   countFirstPageDocuments,
-  watchFirestoreDownloads,
+  countDownloadedBytes,
 } from '../support/phoneUsage';
 import {createTestDevice} from '../support/testDevice';
 
@@ -57,7 +57,6 @@ test('opening Activity downloads one page of a long log', async () => {
 });
 
 test('a chart downloads no entries', async () => {
-  const countDownloadedBytes = watchFirestoreDownloads();
   const {phone, counterId} = await startPhone(ENTRY_COUNT);
   const reader = createTotalsReader(phone.context, counterId);
   const buckets = listChartBuckets('week', getLocalDate({}), TEST_TIME_ZONE);

@@ -7,9 +7,24 @@ import {ports} from '../../dev/environment';
 import {createActivityFeed} from '../../lib/Services/activityFeedService';
 import {getReadableHistoryStart} from '../../lib/Services/historyService';
 import {changeValue} from '../../lib/Services/operationService';
-import {addTestCleanup} from './cleanup';
+import {addFileCleanup} from './cleanup';
 import type {HeadlessPhone} from './headlessPhone';
 import {waitUntil} from './waitUntil';
+
+const firestoreSockets: Socket[] = [];
+
+function recordSocket(message: unknown): void {
+  const {socket} = message as {socket: Socket};
+  socket.once('connect', () => {
+    if (socket.remotePort === ports.firestore) {
+      firestoreSockets.push(socket);
+    }
+  });
+}
+
+// gRPC clients share connections, so recording starts before the first one opens.
+subscribe('net.client.socket', recordSocket);
+addFileCleanup(() => void unsubscribe('net.client.socket', recordSocket));
 
 /** Taps once on an offline `phone`, and returns the size of all the values that it stores as a result. */
 export async function countBytesPerTap(
@@ -40,27 +55,13 @@ export async function countFirstPageDocuments(
   return size;
 }
 
-/**
- * Watches the connections that open from now on. The returned function counts
- * the bytes that they receive from Firestore during `action`.
- */
-export function watchFirestoreDownloads() {
-  const sockets: Socket[] = [];
-  const recordSocket = (message: unknown) => {
-    const {socket} = message as {socket: Socket};
-    socket.once(
-      'connect',
-      () => socket.remotePort === ports.firestore && sockets.push(socket),
-    );
-  };
-  subscribe('net.client.socket', recordSocket);
-  addTestCleanup(() => void unsubscribe('net.client.socket', recordSocket));
+/** Counts the bytes that this process receives from Firestore during `action`. */
+export async function countDownloadedBytes(
+  action: () => Promise<unknown>,
+): Promise<number> {
   const getByteCount = () =>
-    sockets.reduce((total, {bytesRead}) => total + bytesRead, 0);
-
-  return async (action: () => Promise<unknown>): Promise<number> => {
-    const initialByteCount = getByteCount();
-    await action();
-    return getByteCount() - initialByteCount;
-  };
+    firestoreSockets.reduce((total, {bytesRead}) => total + bytesRead, 0);
+  const initialByteCount = getByteCount();
+  await action();
+  return getByteCount() - initialByteCount;
 }
