@@ -1,4 +1,5 @@
 /** Queues changes to a counter's value. They show at once and work offline. */
+import type {CounterInfo} from '../Domain/counter';
 import {
   appendOperation,
   getDisplayedState,
@@ -11,7 +12,7 @@ import {createUuid} from '../Domain/random';
 import {hasRole} from '../Domain/roles';
 import {applyDelta} from '../Domain/upDown';
 import type {AppContext} from './appContext';
-import {showToast} from './overlayService';
+import {showDialog, showToast} from './overlayService';
 
 function getEditableRecord(
   {stores}: AppContext,
@@ -148,6 +149,27 @@ export function resetValue(context: AppContext, counterId: string): void {
     {kind: 'reset', ...seenState},
     'Counter reset',
   );
+}
+
+/** Asks first on a shared counter, where another member's next tap ends Undo. */
+export async function requestValueReset(
+  context: AppContext,
+  {id, name, memberCount}: CounterInfo,
+): Promise<void> {
+  const isConfirmed =
+    memberCount === 1 ||
+    (await showDialog(context, {
+      icon: 'question',
+      title: `Reset “${name}”?`,
+      message:
+        'It returns to its start value for every member. You can undo that only until someone counts again.',
+      confirmLabel: 'Reset for everyone',
+      cancelLabel: 'Keep the count',
+      isDestructive: true,
+    }));
+  if (isConfirmed) {
+    resetValue(context, id);
+  }
 }
 
 /** `localDate` is the day on which the new streak starts. */

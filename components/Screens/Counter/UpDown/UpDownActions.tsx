@@ -6,7 +6,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {UpDownInfo} from '../../../../lib/Domain/counter';
-import {resetValue} from '../../../../lib/Services/operationService';
+import {requestValueReset} from '../../../../lib/Services/operationService';
 import {useAppContext} from '../../../Hooks/useAppContext';
 import {AmountSheet} from './AmountSheet';
 import {HeroAction} from './HeroAction';
@@ -26,7 +26,7 @@ export function UpDownActions({counter}: Props) {
       <HeroAction
         label="Reset"
         icon={faArrowRotateLeft}
-        onPress={() => resetValue(context, counter.id)}
+        onPress={() => requestValueReset(context, counter)}
       />
       <HeroAction
         label="Set value"
