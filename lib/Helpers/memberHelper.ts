@@ -1,5 +1,6 @@
 import type {CounterType} from '../Domain/counter';
 import type {InviteRole, Membership, Role} from '../Domain/documents';
+import {hashSecret} from '../Domain/secrets';
 
 export const ROLE_LABELS: Record<Role, string> = {
   owner: 'Owner',
@@ -30,10 +31,16 @@ export function describeRoleAbility(
   return ROLE_ABILITIES[counterType][role];
 }
 
-const TAG_LENGTH = 4;
+const TAG_LENGTH = 5;
+
+/** Uses digits, since the letters of a random ID can spell a word. */
+function createNameTag(deviceId: string): string {
+  const hashValue = parseInt(hashSecret(deviceId).slice(0, 8), 16);
+  return `#${String(hashValue).padStart(TAG_LENGTH, '0').slice(-TAG_LENGTH)}`;
+}
 
 /**
- * Returns a tag such as `#K3VF` for each member whose name another member
+ * Returns a tag such as `#48213` for each member whose name another member
  * shares, by device ID. A member has the same tag on every phone and counter.
  */
 export function getNameTags(
@@ -49,14 +56,11 @@ export function getNameTags(
       .filter(
         ({displayName}) => nameCounts.get(displayName.toLowerCase()) !== 1,
       )
-      .map(({deviceId}) => [
-        deviceId,
-        `#${deviceId.slice(0, TAG_LENGTH).toUpperCase()}`,
-      ]),
+      .map(({deviceId}) => [deviceId, createNameTag(deviceId)]),
   );
 }
 
-/** `Sam (you)`, `Sam #K3VF` or `Sam` */
+/** `Sam (you)`, `Sam #48213` or `Sam` */
 export function formatMemberName(
   {deviceId, displayName}: Pick<Membership, 'deviceId' | 'displayName'>,
   ownDeviceId: string | null,

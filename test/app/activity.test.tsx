@@ -92,8 +92,8 @@ test('members with equal names get distinct tags', async () => {
     ]);
   }
 
-  expect(await phone.screen.findByText('Ana #BBBB added 1')).toBeOnTheScreen();
-  expect(phone.screen.getByText('Ana #AAAA added 1')).toBeOnTheScreen();
+  expect(await phone.screen.findByText('Ana #26172 added 1')).toBeOnTheScreen();
+  expect(phone.screen.getByText('Ana #92295 added 1')).toBeOnTheScreen();
 });
 
 test('taps made in the clicker are listed after it closes', async () => {

@@ -114,7 +114,7 @@ test('tells equal names apart', async () => {
 
   const phone = await renderMembers(counterId, mia);
 
-  const labels = (await phone.screen.findAllByText(/^Jon #\w{4}$/)).map(
+  const labels = (await phone.screen.findAllByText(/^Jon #\d{5}$/)).map(
     ({props}) => props.children,
   );
   expect(new Set(labels).size).toBe(2);
