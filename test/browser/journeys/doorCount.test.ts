@@ -71,6 +71,7 @@ test('a team counts guests at two doors with a poor signal, and no tap is lost o
   );
   await Promise.all(phones.map(countGuests));
   await waitForText(backDoorPhone.page, /\d+ unsent changes/);
+  await waitForText(backDoorPhone.page, /^Offline$/);
   await backDoorPhone.restart({isOffline: true});
   await pressButton(backDoorPhone.page, 'Not now');
   await waitForText(backDoorPhone.page, /\d+ taps to send/);
