@@ -48,10 +48,12 @@ function getBufferedValue(phone: HeadlessPhone, counterId: string) {
   return phone.context.stores.counters.getRecord(counterId)?.buffered?.value;
 }
 
-/** Resumes the app until `isDone`, since each return to the foreground ends a backoff delay. */
+/** Each return to the foreground ends a backoff delay. Setting the store avoids the reconnect of a real resume. */
 async function skipBackoffUntil(phone: HeadlessPhone, isDone: () => boolean) {
+  const {system} = phone.context.stores;
   await waitUntil(() => {
-    phone.lifecycle.resumeApp();
+    system.setState({isForeground: false});
+    system.setState({isForeground: true});
     return isDone();
   });
 }

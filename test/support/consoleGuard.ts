@@ -4,6 +4,10 @@ import {format} from 'node:util';
 export const CORRUPT_STREAM_PATTERN =
   /Received message larger than max|Using maximum backoff delay/;
 
+/** The emulator cancels a listen stream that it failed to frame, and the SDK reconnects by itself. */
+const CANCELLED_STREAM_PATTERN =
+  /GrpcConnection RPC 'Listen' stream \w+ error\. Code: (1|13) /;
+
 let messages: string[] = [];
 let expectedPatterns: RegExp[] = [];
 
@@ -14,7 +18,10 @@ export function allowConsoleMessage(pattern: RegExp): void {
 
 export function recordConsoleMessage(...args: unknown[]): void {
   const message = format(...args);
-  if (!CORRUPT_STREAM_PATTERN.test(message)) {
+  if (
+    !CORRUPT_STREAM_PATTERN.test(message) &&
+    !CANCELLED_STREAM_PATTERN.test(message)
+  ) {
     messages.push(message);
   }
 }
