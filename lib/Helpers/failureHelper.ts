@@ -38,6 +38,8 @@ const FAILURE_MESSAGES: Record<FailureReason, string> = {
   store_unavailable: "Can't reach the store. Try again later.",
 };
 
+export const FILE_FAILURE_MESSAGE = "Couldn't create the file. Try again.";
+
 export function getFailureMessage(reason: FailureReason): string {
   return FAILURE_MESSAGES[reason];
 }

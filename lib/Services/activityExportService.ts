@@ -2,12 +2,13 @@ import {fetchActivityPage} from '../Apis/activityApi';
 import type {CounterInfo} from '../Domain/counter';
 import type {ActivityEntry} from '../Domain/documents';
 import {formatActivityCsv} from '../Helpers/activityCsvHelper';
+import {FILE_FAILURE_MESSAGE} from '../Helpers/failureHelper';
 import {createFileName} from '../Helpers/fileNameHelper';
 import {formatCount} from '../Helpers/numberHelper';
 import {requireSession, runAction} from './actionService';
 import type {AppContext} from './appContext';
 import {getReadableHistoryStart} from './historyService';
-import {dismissToast, showToast} from './overlayService';
+import {dismissToast, runWithFailureToast, showToast} from './overlayService';
 
 export const EXPORT_PAGE_SIZE = 1000;
 
@@ -48,13 +49,16 @@ export async function exportActivity(
   context: AppContext,
   {id, name}: Pick<CounterInfo, 'id' | 'name'>,
 ): Promise<void> {
-  await runAction(context, async () => {
-    const entries = await fetchAllEntries(context, id);
-    dismissToast(context);
-    await context.services.shareSheet.shareFile({
+  const result = await runAction(context, () => fetchAllEntries(context, id));
+  if (!result.isOk) {
+    return;
+  }
+  dismissToast(context);
+  await runWithFailureToast(context, FILE_FAILURE_MESSAGE, () =>
+    context.services.shareSheet.shareFile({
       fileName: createFileName(name, 'csv'),
       mimeType: 'text/csv',
-      content: formatActivityCsv(entries),
-    });
-  });
+      content: formatActivityCsv(result.value),
+    }),
+  );
 }

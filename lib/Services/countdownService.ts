@@ -7,7 +7,7 @@ import {createFileName} from '../Helpers/fileNameHelper';
 import type {CountdownUnit} from '../Stores/preferenceStore';
 import {runServerAction} from './actionService';
 import type {AppContext} from './appContext';
-import {showDialog, showToast} from './overlayService';
+import {runWithFailureToast, showDialog} from './overlayService';
 
 export function setCountdownUnit(
   {stores}: AppContext,
@@ -24,18 +24,16 @@ export async function shareCalendarFile(
   counter: CountdownInfo,
 ): Promise<void> {
   const event = {id: counter.id, name: counter.name, schedule: counter};
-  try {
-    await context.services.shareSheet.shareFile({
-      fileName: createFileName(counter.name, 'ics'),
-      mimeType: CALENDAR_FILE_MIME_TYPE,
-      content: buildCalendarFile(event, context.ticker.getNowMs()),
-    });
-  } catch {
-    showToast(context, {
-      message: "Couldn't share the event. Try again.",
-      tone: 'warning',
-    });
-  }
+  await runWithFailureToast(
+    context,
+    "Couldn't share the event. Try again.",
+    () =>
+      context.services.shareSheet.shareFile({
+        fileName: createFileName(counter.name, 'ics'),
+        mimeType: CALENDAR_FILE_MIME_TYPE,
+        content: buildCalendarFile(event, context.ticker.getNowMs()),
+      }),
+  );
 }
 
 /** Asks for confirmation, then turns a passed countdown into a days-since counter. */

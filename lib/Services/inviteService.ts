@@ -5,18 +5,25 @@ import {runServerAction} from './actionService';
 import type {AppContext} from './appContext';
 import {waitForCounter} from './counterService';
 import {composeMail} from './mailService';
-import {showDialog} from './overlayService';
+import {runWithFailureToast, showDialog} from './overlayService';
 
 function composeInviteText(counterName: string, link: string): string {
   return `Count along with me on “${counterName}”. No account needed:\n${link}`;
 }
 
 export function shareInvite(
-  {services}: AppContext,
+  context: AppContext,
   counterName: string,
   link: string,
 ): Promise<void> {
-  return services.shareSheet.shareText(composeInviteText(counterName, link));
+  return runWithFailureToast(
+    context,
+    "Couldn't share the invite. Copy the link instead.",
+    () =>
+      context.services.shareSheet.shareText(
+        composeInviteText(counterName, link),
+      ),
+  );
 }
 
 /** The recipient's address is typed into the mail app, so it never reaches this one. */

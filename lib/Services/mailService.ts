@@ -1,5 +1,5 @@
 import type {AppContext} from './appContext';
-import {showToast} from './overlayService';
+import {runWithFailureToast} from './overlayService';
 
 interface Mail {
   recipient?: string;
@@ -13,17 +13,11 @@ export async function composeMail(
   {recipient = '', subject, body = ''}: Mail,
 ): Promise<void> {
   const encodedBody = encodeURIComponent(body.replace(/\n/g, '\r\n'));
-  try {
-    await context.services.links.openUrl(
-      `mailto:${recipient}?subject=${encodeURIComponent(subject)}&body=${encodedBody}`,
-    );
-  } catch {
-    const nextStep = recipient
-      ? `Write to ${recipient}.`
-      : 'Copy the link instead.';
-    showToast(context, {
-      message: `No mail app is set up. ${nextStep}`,
-      tone: 'warning',
-    });
-  }
+  const url = `mailto:${recipient}?subject=${encodeURIComponent(subject)}&body=${encodedBody}`;
+  const nextStep = recipient
+    ? `Write to ${recipient}.`
+    : 'Copy the link instead.';
+  await runWithFailureToast(context, `No mail app is set up. ${nextStep}`, () =>
+    context.services.links.openUrl(url),
+  );
 }

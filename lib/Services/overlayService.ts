@@ -14,6 +14,19 @@ export function dismissToast({stores}: AppContext): void {
   stores.overlays.setState({toast: null});
 }
 
+/** Runs a call to the phone's share sheet, mail app or browser, and shows `message` if it rejects. */
+export async function runWithFailureToast(
+  context: AppContext,
+  message: string,
+  task: () => Promise<void>,
+): Promise<void> {
+  try {
+    await task();
+  } catch {
+    showToast(context, {message, tone: 'warning'});
+  }
+}
+
 /** Resolves to whether the user confirmed. */
 export function showDialog(
   {stores}: AppContext,

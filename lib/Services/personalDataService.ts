@@ -1,6 +1,7 @@
 /** Changes, exports and erases what the server stores about this identity. */
 import {fetchDevice} from '../Apis/identityApi';
 import type {DataExportPage} from '../Domain/callables';
+import {FILE_FAILURE_MESSAGE} from '../Helpers/failureHelper';
 import {
   callServer,
   requireSession,
@@ -9,7 +10,7 @@ import {
 } from './actionService';
 import type {AppContext} from './appContext';
 import {changeIdentity, endSession} from './localIdentityService';
-import {showToast} from './overlayService';
+import {runWithFailureToast, showToast} from './overlayService';
 
 export function saveDisplayName(
   context: AppContext,
@@ -45,18 +46,13 @@ export async function exportPersonalData(context: AppContext): Promise<void> {
     return;
   }
   const exportedAt = new Date(context.services.clock.getNowMs()).toISOString();
-  try {
-    await context.services.shareSheet.shareFile({
+  await runWithFailureToast(context, FILE_FAILURE_MESSAGE, () =>
+    context.services.shareSheet.shareFile({
       fileName: 'countalong-data.json',
       mimeType: 'application/json',
       content: JSON.stringify({exportedAt, ...result.value}, null, 2),
-    });
-  } catch {
-    showToast(context, {
-      message: "Couldn't create the file. Try again.",
-      tone: 'warning',
-    });
-  }
+    }),
+  );
 }
 
 function isDeviceErased(

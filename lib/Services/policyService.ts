@@ -1,5 +1,5 @@
 import type {AppContext} from './appContext';
-import {showToast} from './overlayService';
+import {runWithFailureToast} from './overlayService';
 
 export async function openPolicy(
   context: AppContext,
@@ -7,12 +7,9 @@ export async function openPolicy(
 ): Promise<void> {
   const {config, links} = context.services;
   const url = `${config.linkOrigin}/${policy}`;
-  try {
-    await links.openUrl(url);
-  } catch {
-    showToast(context, {
-      message: `No browser found. Read it at ${url}`,
-      tone: 'warning',
-    });
-  }
+  await runWithFailureToast(
+    context,
+    `No browser found. Read it at ${url}`,
+    () => links.openUrl(url),
+  );
 }
