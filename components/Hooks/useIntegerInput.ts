@@ -24,7 +24,5 @@ export function useIntegerInput(bounds: Bounds, initialText = '') {
   return {
     fieldProps: {value: text, onChangeText: changeText, error},
     readValue,
-    setError,
-    clearText: () => changeText(''),
   };
 }

@@ -9,6 +9,7 @@ import type {ActivityEntry} from '../Domain/documents';
 import type {Unsubscribe} from '../Platform/system';
 import type {AppContext} from './appContext';
 import {getReadableHistoryStart} from './historyService';
+import {createTaskQueue} from './taskQueue';
 
 export const ACTIVITY_PAGE_SIZE = 30;
 /** New entries that can arrive after paging before the oldest loaded ones are dropped. */
@@ -40,12 +41,9 @@ export function createActivityFeed(
   let maxLength = ACTIVITY_PAGE_SIZE;
   let newestPage: ActivityEntry[] = [];
   // Updates run one at a time, since each continues from the entries of the last.
-  let lastUpdate = Promise.resolve();
-
-  function enqueueUpdate(update: () => Promise<void>): Promise<void> {
-    lastUpdate = lastUpdate.then(update);
-    return lastUpdate;
-  }
+  const enqueueUpdate = createTaskQueue(error =>
+    context.services.crashReporter.reportError(error),
+  );
 
   function fetchPageAfter(entries: ActivityEntry[], pageSize: number) {
     return fetchActivityPage(context.database, {

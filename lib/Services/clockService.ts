@@ -1,7 +1,6 @@
 import type {Unsubscribe} from '../Platform/system';
-import {selectIsOnline} from '../Stores/systemStore';
 import type {AppContext} from './appContext';
-import {subscribeToSelection} from './subscriptions';
+import {subscribeToActivation} from './systemService';
 
 const MAX_SAMPLE_COUNT = 3;
 const ACCURATE_ROUND_TRIP_MS = 500;
@@ -38,10 +37,8 @@ async function measureClockOffset(
 /** Measures the server's clock offset now, and on every reconnect and foregrounding. */
 export function startClockSync(context: AppContext): Unsubscribe {
   const controller = new AbortController();
-  const unsubscribe = subscribeToSelection(
-    context.stores.system,
-    state => state.isForeground && selectIsOnline(state),
-    isActive => isActive && measureClockOffset(context, controller.signal),
+  const unsubscribe = subscribeToActivation(context, () =>
+    measureClockOffset(context, controller.signal),
   );
   measureClockOffset(context, controller.signal);
   return () => {

@@ -4,11 +4,11 @@ import {SECOND_MS} from '../Domain/durations';
 import type {Receipt} from '../Platform/billing';
 import type {Unsubscribe} from '../Platform/system';
 import {selectIsPro} from '../Stores/accountStore';
-import {selectIsOnline} from '../Stores/systemStore';
 import {callServer, requireSession} from './actionService';
 import type {AppContext} from './appContext';
 import {showToast} from './overlayService';
-import {subscribeToSelection, waitForState} from './subscriptions';
+import {waitForState} from './subscriptions';
+import {subscribeToActivation} from './systemService';
 
 const DEVICE_SNAPSHOT_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -113,9 +113,5 @@ export function startPurchaseRecovery(context: AppContext): Unsubscribe {
   }
 
   recoverPurchase();
-  return subscribeToSelection(
-    stores.system,
-    state => state.isForeground && selectIsOnline(state),
-    isActive => isActive && recoverPurchase(),
-  );
+  return subscribeToActivation(context, recoverPurchase);
 }

@@ -51,6 +51,18 @@ export function startSystemSync({
   ]);
 }
 
+/** Calls `listener` each time the app becomes both online and in the foreground. */
+export function subscribeToActivation(
+  {stores}: AppContext,
+  listener: () => void,
+): Unsubscribe {
+  return subscribeToSelection(
+    stores.system,
+    state => state.isForeground && selectIsOnline(state),
+    isActive => isActive && listener(),
+  );
+}
+
 /** Waits for the backoff delay, or less when the connection changes or the app returns to the foreground. */
 export async function waitBeforeRetry(
   {stores}: AppContext,

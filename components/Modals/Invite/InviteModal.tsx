@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import type {InvitePreview} from '../../../lib/Domain/callables';
 import {callServer, requestSignIn} from '../../../lib/Services/actionService';
@@ -8,6 +8,7 @@ import type {ScreenProps} from '../../../types/navigation';
 import {Button, LoadingState, ModalScreen} from '../../Controls';
 import {useIsSignedIn} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
+import {useBusyTask} from '../../Hooks/useBusyTask';
 import {useServerQuery} from '../../Hooks/useServerQuery';
 import {InviteDetails} from './InviteDetails';
 import {InviteFailure} from './InviteFailure';
@@ -25,7 +26,7 @@ export function InviteModal({navigation, route}: Props) {
   const {token} = route.params;
   const context = useAppContext();
   const isSignedIn = useIsSignedIn();
-  const [isJoining, setIsJoining] = useState(false);
+  const [isJoining, runTask] = useBusyTask();
   const {result, reloadValue} = useServerQuery(
     useCallback(
       () => callServer(context, 'getInvitePreview', {token}),
@@ -40,9 +41,7 @@ export function InviteModal({navigation, route}: Props) {
   );
 
   async function joinCounter() {
-    setIsJoining(true);
-    const joined = await acceptInvite(context, token);
-    setIsJoining(false);
+    const joined = await runTask(() => acceptInvite(context, token));
     if (!joined.isOk) {
       reloadValue();
     } else if (navigation.isFocused()) {

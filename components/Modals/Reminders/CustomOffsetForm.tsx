@@ -4,10 +4,8 @@ import {
   OFFSET_UNIT_MINUTES,
   type OffsetUnit,
 } from '../../../lib/Domain/reminders';
-import {readIntegerField} from '../../../lib/Helpers/integerFieldHelper';
-import {Button, Card, SegmentedControl} from '../../Controls';
-import {IntegerField} from '../../Controls/IntegerField';
-import {useLocale} from '../../Hooks/storeHooks';
+import {Button, Card, IntegerField, SegmentedControl} from '../../Controls';
+import {useIntegerInput} from '../../Hooks/useIntegerInput';
 
 const UNIT_OPTIONS = [
   {value: 'minute', label: 'Min'},
@@ -22,18 +20,15 @@ interface Props {
 }
 
 export function CustomOffsetForm({onAdd, onCancel}: Props) {
-  const locale = useLocale();
-  const [text, setText] = useState('');
   const [unit, setUnit] = useState<OffsetUnit>('day');
-  const [error, setError] = useState<string>();
+  const unitMinutes = OFFSET_UNIT_MINUTES[unit];
+  const max = Math.floor(MAX_REMINDER_OFFSET_MINUTES / unitMinutes);
+  const input = useIntegerInput({min: 1, max});
 
   function submitOffset() {
-    const unitMinutes = OFFSET_UNIT_MINUTES[unit];
-    const max = Math.floor(MAX_REMINDER_OFFSET_MINUTES / unitMinutes);
-    const result = readIntegerField(text, locale, {min: 1, max});
-    setError(result.error);
-    if (result.value !== undefined) {
-      onAdd(result.value * unitMinutes);
+    const unitCount = input.readValue();
+    if (unitCount !== undefined) {
+      onAdd(unitCount * unitMinutes);
     }
   }
 
@@ -43,9 +38,7 @@ export function CustomOffsetForm({onAdd, onCancel}: Props) {
         label="How long before?"
         isSigned={false}
         autoFocus
-        value={text}
-        error={error}
-        onChangeText={setText}
+        {...input.fieldProps}
         onSubmitEditing={submitOffset}
       />
       <SegmentedControl<OffsetUnit>

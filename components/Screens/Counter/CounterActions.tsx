@@ -15,9 +15,8 @@ import {exportActivity} from '../../../lib/Services/activityExportService';
 import {
   deleteCounter,
   leaveCounter,
-  updateMembership,
 } from '../../../lib/Services/counterService';
-import {showToast} from '../../../lib/Services/overlayService';
+import {moveCounterToGroup} from '../../../lib/Services/groupService';
 import {IconButton, MenuSheet} from '../../Controls';
 import {useIsPro} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
@@ -39,15 +38,11 @@ export function CounterActions({counter, membership}: Props) {
   const isOwner = membership.role === 'owner';
   const closeSheet = () => setSheet(null);
 
-  async function moveToGroup(groupId: string | null) {
-    if (await updateMembership(context, counterId, {groupId})) {
-      showToast(context, {message: 'Counter moved', tone: 'success'});
-    }
-  }
-
   async function removeCounter() {
-    const remove = isOwner ? deleteCounter : leaveCounter;
-    if ((await remove(context, counter)) && navigation.isFocused()) {
+    const isRemoved = isOwner
+      ? await deleteCounter(context, counter)
+      : await leaveCounter(context, counter);
+    if (isRemoved && navigation.isFocused()) {
       navigation.goBack();
     }
   }
@@ -103,7 +98,7 @@ export function CounterActions({counter, membership}: Props) {
       <GroupPickerSheet
         isVisible={sheet === 'group'}
         groupId={membership.groupId}
-        onSelect={moveToGroup}
+        onSelect={groupId => moveCounterToGroup(context, counterId, groupId)}
         onClose={closeSheet}
       />
       <ApiSheet

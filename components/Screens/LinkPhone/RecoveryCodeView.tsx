@@ -1,7 +1,7 @@
 import {faCopy} from '@fortawesome/free-solid-svg-icons/faCopy';
 import {StyleSheet, View} from 'react-native';
 import {formatRecoveryCode} from '../../../lib/Domain/recoveryCode';
-import {showToast} from '../../../lib/Services/overlayService';
+import {copyText} from '../../../lib/Services/clipboardService';
 import {dismissRecoveryCard} from '../../../lib/Services/recoveryService';
 import {MONOSPACE_FONT_FAMILY, RADII} from '../../../styles';
 import {AppText, Button, Card, QrCode} from '../../Controls';
@@ -16,9 +16,8 @@ export function RecoveryCodeView({code}: Props) {
   const formattedCode = formatRecoveryCode(code);
 
   function copyCode() {
-    context.services.clipboard.setText(formattedCode);
+    copyText(context, formattedCode, 'Code');
     dismissRecoveryCard(context);
-    showToast(context, {message: 'Code copied', tone: 'success'});
   }
 
   return (
