@@ -1,10 +1,7 @@
-import {useState} from 'react';
 import {MAX_API_KEY_LABEL_LENGTH} from '../../../lib/Domain/limits';
-import {getNameError} from '../../../lib/Helpers/nameHelper';
 import {createApiKey} from '../../../lib/Services/apiKeyService';
-import {Button, Sheet, TextField} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
-import {useBusyTask} from '../../Hooks/useBusyTask';
+import {NameSheet} from '../../Modals/NameSheet';
 
 interface Props {
   onCreated(apiKey: string): void;
@@ -14,45 +11,24 @@ interface Props {
 /** Open while mounted. */
 export function KeyLabelSheet({onCreated, onClose}: Props) {
   const context = useAppContext();
-  const [label, setLabel] = useState('');
-  const [error, setError] = useState<string | null>(null);
-  const [isBusy, runTask] = useBusyTask();
 
-  async function submitLabel() {
-    const message = getNameError(label, MAX_API_KEY_LABEL_LENGTH);
-    setError(message);
-    if (message) {
-      return;
-    }
-    const apiKey = await runTask(() => createApiKey(context, label));
+  async function createKey(label: string) {
+    const apiKey = await createApiKey(context, label);
     if (apiKey) {
       onCreated(apiKey);
     }
   }
 
   return (
-    <Sheet
-      isVisible
+    <NameSheet
       title="New API key"
+      fieldLabel="Label"
+      placeholder="Door sensor, laptop script…"
+      hint="Only you see it. It tells your keys apart."
+      submitLabel="Create key"
+      maxCodePoints={MAX_API_KEY_LABEL_LENGTH}
+      onSubmit={createKey}
       onClose={onClose}
-      footer={
-        <Button label="Create key" isBusy={isBusy} onPress={submitLabel} />
-      }>
-      <TextField
-        label="Label"
-        placeholder="Door sensor, laptop script…"
-        hint="Only you see it. It tells your keys apart."
-        value={label}
-        onChangeText={text => {
-          setLabel(text);
-          setError(null);
-        }}
-        error={error}
-        maxCodePoints={MAX_API_KEY_LABEL_LENGTH}
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={isBusy ? undefined : submitLabel}
-      />
-    </Sheet>
+    />
   );
 }
