@@ -149,15 +149,33 @@ export function getNotificationInstant(
   return getInstant(`${date}T${MORNING_NOTIFICATION_TIME}`, schedule.timeZone);
 }
 
+/** Returns the first occurrence whose notification instant is after `afterMs`. */
+export function findNotifiedOccurrence(
+  schedule: Schedule,
+  afterMs: number,
+): Occurrence | null {
+  // An all-day event notifies hours after it starts.
+  const occurrence = findOccurrenceAfter(schedule, afterMs - DAY_MS);
+  return occurrence && getNotificationInstant(schedule, occurrence) <= afterMs
+    ? findOccurrenceAfter(schedule, occurrence.at)
+    : occurrence;
+}
+
+/** Returns the instant at which a repeating event counts down again after `occurrence`. */
+export function getResumeInstant(
+  schedule: Schedule,
+  occurrence: Occurrence,
+): number {
+  return getOccurrenceEnd(schedule, occurrence) + REPEAT_PASSED_DURATION_MS;
+}
+
 function getDisplayedOccurrence(schedule: Schedule, nowMs: number): Occurrence {
   const next = findOccurrenceAfter(schedule, nowMs);
   if (next === null || next.index === 0) {
     return next ?? getOccurrence(schedule, 0);
   }
   const previous = getOccurrence(schedule, next.index - 1);
-  const resumesAt =
-    getOccurrenceEnd(schedule, previous) + REPEAT_PASSED_DURATION_MS;
-  return nowMs < resumesAt ? previous : next;
+  return nowMs < getResumeInstant(schedule, previous) ? previous : next;
 }
 
 /** A repeating event stays `passed` for 24 hours, then counts down to its next occurrence. */
@@ -174,6 +192,16 @@ export function getCountdownStatus(
   return {phase: isOngoing ? 'today' : 'passed', occurrence};
 }
 
+/** The wait for `occurrence` starts at the previous one, or when the date was set. */
+export function getWaitStart(
+  countdown: Schedule & {scheduledAt: number},
+  {index}: Occurrence,
+): number {
+  return index > 0
+    ? getOccurrence(countdown, index - 1).at
+    : countdown.scheduledAt;
+}
+
 /** Returns the elapsed fraction, 0 to 1, of the wait for `occurrence`. */
 export function getCountdownProgress(
   countdown: Schedule & {scheduledAt: number},
@@ -183,10 +211,7 @@ export function getCountdownProgress(
   if (nowMs >= occurrence.at) {
     return 1;
   }
-  const startMs =
-    occurrence.index > 0
-      ? getOccurrence(countdown, occurrence.index - 1).at
-      : countdown.scheduledAt;
+  const startMs = getWaitStart(countdown, occurrence);
   return nowMs > startMs ? (nowMs - startMs) / (occurrence.at - startMs) : 0;
 }
 

@@ -4,7 +4,10 @@ import {MAX_PAST_STREAKS} from './limits';
 
 export const DEFAULT_MILESTONES = [7, 30, 100, 365];
 
-type MilestoneSettings = Pick<DaysSinceSettings, 'startAt' | 'milestones'>;
+export type MilestoneSettings = Pick<
+  DaysSinceSettings,
+  'startAt' | 'milestones'
+>;
 
 export interface Milestone {
   date: string;

@@ -86,8 +86,7 @@ export type ActivityAction =
   | 'join'
   | 'leave';
 
-export const ACTIVITY_SOURCES = ['app', 'widget', 'shortcut', 'api'] as const;
-export type ActivitySource = (typeof ACTIVITY_SOURCES)[number];
+export type ActivitySource = 'app' | 'widget' | 'shortcut' | 'api';
 
 export type EventTime = Pick<
   CountdownSettings,

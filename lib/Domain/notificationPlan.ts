@@ -1,10 +1,10 @@
 /** Decides which local notifications a phone schedules, and when. */
 import {addToDate, getInstant, getLocalDate} from './calendarDate';
 import {
+  findNotifiedOccurrence,
   findOccurrenceAfter,
   getNotificationInstant,
   MORNING_NOTIFICATION_TIME,
-  type Occurrence,
 } from './countdown';
 import type {CountdownInfo, CounterInfo, DaysSinceInfo} from './counter';
 import {getElapsedDays, getNextMilestone, type Milestone} from './daysSince';
@@ -42,18 +42,6 @@ export interface PlanInput {
 
 /** Returns the first notification of a series after an instant. */
 type Series = (afterMs: number) => PlannedNotification | null;
-
-/** Returns the first occurrence whose notification instant is after `afterMs`. */
-function findNotifiedOccurrence(
-  counter: CountdownInfo,
-  afterMs: number,
-): Occurrence | null {
-  // An all-day event notifies hours after it starts.
-  const occurrence = findOccurrenceAfter(counter, afterMs - DAY_MS);
-  return occurrence && getNotificationInstant(counter, occurrence) <= afterMs
-    ? findOccurrenceAfter(counter, occurrence.at)
-    : occurrence;
-}
 
 function createEventSeries(counter: CountdownInfo): Series {
   return afterMs => {

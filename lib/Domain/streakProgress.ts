@@ -1,8 +1,10 @@
 import {DateTime} from 'luxon';
-import type {DaysSinceSettings} from './counter';
-import {getNextMilestone, listMilestones, type Milestone} from './daysSince';
-
-type MilestoneSettings = Pick<DaysSinceSettings, 'startAt' | 'milestones'>;
+import {
+  getNextMilestone,
+  listMilestones,
+  type Milestone,
+  type MilestoneSettings,
+} from './daysSince';
 
 export interface StreakBreakdown {
   years: number;

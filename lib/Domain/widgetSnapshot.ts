@@ -9,11 +9,12 @@ import {
   getCountdownStatus,
   getOccurrence,
   getOccurrenceEnd,
+  getResumeInstant,
+  getWaitStart,
   type Occurrence,
 } from './countdown';
 import type {CountdownInfo, DaysSinceInfo, UpDownCounter} from './counter';
 import {getElapsedDays, listMilestones} from './daysSince';
-import {DAY_MS} from './durations';
 import {MAX_VALUE} from './limits';
 
 export const WIDGET_FORMAT_VERSION = 1;
@@ -115,15 +116,12 @@ export function buildWidgetOccurrences(
   const length = counter.recurrence ? OCCURRENCE_COUNT : 1;
   return Array.from({length}, (_, offset) => {
     const occurrence = getOccurrence(counter, firstIndex + offset);
-    const endsAt = getOccurrenceEnd(counter, occurrence);
     return {
-      waitStartsAt:
-        occurrence.index > 0
-          ? getOccurrence(counter, occurrence.index - 1).at
-          : counter.scheduledAt,
+      waitStartsAt: getWaitStart(counter, occurrence),
       at: occurrence.at,
-      endsAt,
-      replacedAt: offset < length - 1 ? endsAt + DAY_MS : null,
+      endsAt: getOccurrenceEnd(counter, occurrence),
+      replacedAt:
+        offset < length - 1 ? getResumeInstant(counter, occurrence) : null,
       caption: formatCaption(occurrence),
     };
   });

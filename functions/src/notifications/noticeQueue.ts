@@ -1,6 +1,6 @@
 /** Pure operations on the notices that a counter document carries. */
 import {
-  findOccurrenceAfter,
+  findNotifiedOccurrence,
   getNotificationInstant,
 } from '../../../lib/Domain/countdown';
 import type {CountdownCounter} from '../../../lib/Domain/counter';
@@ -8,7 +8,6 @@ import {
   getEventNotificationId,
   type PushContent,
 } from '../../../lib/Domain/documents';
-import {DAY_MS} from '../../../lib/Domain/durations';
 import type {Notice} from '../core/storedDocuments';
 
 export type NoticeKind = PushContent['kind'];
@@ -45,11 +44,7 @@ export function findNextEventNotice(
   countdown: CountdownCounter,
   nowMs: number,
 ): Notice | null {
-  // An all-day occurrence notifies hours after it starts.
-  let occurrence = findOccurrenceAfter(countdown, nowMs - DAY_MS);
-  while (occurrence && getNotificationInstant(countdown, occurrence) <= nowMs) {
-    occurrence = findOccurrenceAfter(countdown, occurrence.at);
-  }
+  const occurrence = findNotifiedOccurrence(countdown, nowMs);
   if (!occurrence) {
     return null;
   }
