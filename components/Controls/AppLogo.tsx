@@ -2,16 +2,13 @@ import {View} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 import {GRADIENT_COLOURS} from '../../styles';
 
-interface Props {
-  size?: number;
-  color?: string;
-}
+const LOGO_SIZE = 88;
 
-export function AppLogo({size = 88, color = GRADIENT_COLOURS.text}: Props) {
+export function AppLogo() {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 100 100">
-        <G fill="none" stroke={color} strokeLinecap="round">
+      <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox="0 0 100 100">
+        <G fill="none" stroke={GRADIENT_COLOURS.text} strokeLinecap="round">
           <Circle
             cx={50}
             cy={50}

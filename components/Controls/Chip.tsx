@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
-import type {ColourName} from '../../lib/Domain/appearance';
-import {MIN_TOUCH_SIZE, useAccentColours} from '../../styles';
+import {MIN_TOUCH_SIZE} from '../../styles';
 import type {IconDefinition} from './Icon';
 import {Pill} from './Pill';
 import {ScalePressable} from './ScalePressable';
@@ -9,11 +8,7 @@ interface Props {
   label: string;
   onPress(): void;
   icon?: IconDefinition;
-  /** When defined, the chip is a checkbox. */
-  isSelected?: boolean;
-  colour?: ColourName;
   isSmall?: boolean;
-  isDisabled?: boolean;
   /** Defaults to `label`. */
   'aria-label'?: string;
 }
@@ -22,28 +17,15 @@ export function Chip({
   label,
   onPress,
   icon,
-  isSelected,
-  colour,
   isSmall,
-  isDisabled,
   'aria-label': ariaLabel = label,
 }: Props) {
-  const {accent, onAccent} = useAccentColours(colour);
   return (
     <ScalePressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-label={ariaLabel}
-      aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.target}>
-      <Pill
-        label={label}
-        icon={icon}
-        isLarge={!isSmall}
-        color={isSelected ? onAccent : undefined}
-        backgroundColor={isSelected ? accent : undefined}
-      />
+      <Pill label={label} icon={icon} isLarge={!isSmall} />
     </ScalePressable>
   );
 }

@@ -22,7 +22,6 @@ interface Props {
   locale: LocaleSettings;
   overline?: string;
   members?: AvatarMember[];
-  memberCount?: number;
   /** Shows the name and the value only. */
   isCompact?: boolean;
   onPress?(): void;
@@ -35,7 +34,6 @@ export function CounterCard({
   locale,
   overline,
   members = [],
-  memberCount,
   isCompact,
   onPress,
 }: Props) {
@@ -53,9 +51,7 @@ export function CounterCard({
     .join(', ');
   const footer = !isCompact && (
     <View style={styles.footer}>
-      {members.length > 0 && (
-        <AvatarStack members={members} memberCount={memberCount} />
-      )}
+      {members.length > 0 && <AvatarStack members={members} />}
       <AppText variant="caption" tone="onGradient" style={styles.caption}>
         {caption}
       </AppText>

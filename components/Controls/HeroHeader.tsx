@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {BackgroundName, ColourName} from '../../lib/Domain/appearance';
 import {PALETTES, RADII, SCREEN_MARGIN, SECTION_GAP} from '../../styles';
 import {GradientSurface} from './GradientSurface';
@@ -8,13 +8,12 @@ interface Props {
   colour: ColourName;
   background?: BackgroundName;
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 const OVERSCROLL_HEIGHT = 1000;
 
 /** The gradient at the top of a screen whose ScreenFrame has the same `heroColour`. */
-export function HeroHeader({colour, background, children, style}: Props) {
+export function HeroHeader({colour, background, children}: Props) {
   return (
     <View style={styles.container}>
       <View
@@ -24,7 +23,7 @@ export function HeroHeader({colour, background, children, style}: Props) {
         colour={colour}
         background={background}
         isVertical
-        style={[styles.surface, style]}>
+        style={styles.surface}>
         {children}
       </GradientSurface>
     </View>

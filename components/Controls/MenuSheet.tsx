@@ -8,7 +8,6 @@ export interface MenuItem {
   icon: IconDefinition;
   subtitle?: string;
   isDestructive?: boolean;
-  isDisabled?: boolean;
   /** Called after `onClose`. */
   onPress(): void;
 }

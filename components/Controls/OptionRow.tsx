@@ -7,11 +7,9 @@ import {ListRow} from './ListRow';
 interface Props {
   label: string;
   subtitle?: string;
-  value?: string;
   icon?: IconDefinition;
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
-  isDisabled?: boolean;
   onPress(): void;
 }
 

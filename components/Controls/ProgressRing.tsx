@@ -15,7 +15,6 @@ interface Props {
   size: number;
   strokeWidth?: number;
   color?: string;
-  trackColor?: string;
   /** Centred inside the ring. */
   children?: ReactNode;
 }
@@ -25,7 +24,6 @@ export function ProgressRing({
   size,
   strokeWidth = Math.min(12, size / 10),
   color = GRADIENT_COLOURS.text,
-  trackColor = GRADIENT_COLOURS.track,
   children,
 }: Props) {
   const radius = (size - strokeWidth) / 2;
@@ -45,7 +43,7 @@ export function ProgressRing({
           <Path
             d={circle}
             fill="none"
-            stroke={trackColor}
+            stroke={GRADIENT_COLOURS.track}
             strokeWidth={strokeWidth}
           />
           <AnimatedPath

@@ -9,7 +9,6 @@ interface Props {
   label: string;
   value: string;
   onChangeText(text: string): void;
-  autoFocus?: boolean;
 }
 
 export function SearchField(props: Props) {

@@ -1,5 +1,4 @@
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
-import type {ReactNode} from 'react';
 import {IconButton} from './IconButton';
 import {NavigationBar} from './NavigationBar';
 import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
@@ -8,10 +7,9 @@ import {ScreenFrame} from './ScreenFrame';
 interface Props extends ScreenBodyProps {
   title?: string;
   onBack(): void;
-  actions?: ReactNode;
 }
 
-export function StackScreen({title, onBack, actions, ...bodyProps}: Props) {
+export function StackScreen({title, onBack, ...bodyProps}: Props) {
   return (
     <ScreenFrame>
       <NavigationBar
@@ -24,7 +22,6 @@ export function StackScreen({title, onBack, actions, ...bodyProps}: Props) {
             onPress={onBack}
           />
         }
-        right={actions}
       />
       <ScreenBody {...bodyProps} />
     </ScreenFrame>

@@ -12,7 +12,6 @@ interface Props {
   icon?: IconDefinition;
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 const THUMB_SIZE = 26;

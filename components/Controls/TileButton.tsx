@@ -18,18 +18,10 @@ interface Props {
   /** When defined, the tile is a radio button. */
   isSelected?: boolean;
   colour?: ColourName;
-  isDisabled?: boolean;
 }
 
 /** An icon above a label; tiles share the width of their row equally. */
-export function TileButton({
-  icon,
-  label,
-  onPress,
-  isSelected,
-  colour,
-  isDisabled,
-}: Props) {
+export function TileButton({icon, label, onPress, isSelected, colour}: Props) {
   const styles = useStyles();
   const {colours} = useTheme();
   const {accent, tint, onTint} = useAccentColours(colour);
@@ -39,7 +31,6 @@ export function TileButton({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[
         styles.tile,

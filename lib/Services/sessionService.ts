@@ -22,7 +22,7 @@ import {
 import {waitBeforeRetry} from './systemService';
 
 /** The spinner gives way to the offline banner after this long; the attempt continues. */
-export const SLOW_SIGN_IN_MS = 5 * SECOND_MS;
+const SLOW_SIGN_IN_MS = 5 * SECOND_MS;
 
 const FAILURE_STATUSES: Partial<Record<FailureReason, SessionStatus>> = {
   sign_in_refused: 'refused',

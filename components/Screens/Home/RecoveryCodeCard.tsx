@@ -6,21 +6,16 @@ import {dismissRecoveryCard} from '../../../lib/Services/recoveryService';
 import {Button, Card, FeatureRow} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 
-/** Suggests saving the recovery code, once there is a counter to lose. */
+/** Suggests saving the recovery code. It ends the list, so it shows once there is a counter to lose. */
 export function RecoveryCodeCard() {
   const context = useAppContext();
   const navigation = useNavigation();
-  const {counters, preferences} = context.stores;
-  const hasCounters = useStore(
-    counters.list,
-    state => state.entries.length > 0,
-  );
   const isDismissed = useStore(
-    preferences,
+    context.stores.preferences,
     state => state.isRecoveryCardDismissed,
   );
 
-  if (isDismissed || !hasCounters) {
+  if (isDismissed) {
     return null;
   }
   return (

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useRef} from 'react';
 
 const HOLD_DELAY_MS = 450;
-export const REPEAT_INTERVAL_MS = 110;
+const REPEAT_INTERVAL_MS = 110;
 
 /** Returns Pressable props that run `action` on a press, and repeatedly during a hold until it returns false. */
 export function useHoldToRepeat(action: () => boolean) {
