@@ -53,6 +53,7 @@ export * from './StackScreen';
 export * from './StatTile';
 export * from './SwitchRow';
 export * from './TabScreen';
+export * from './TaskRow';
 export * from './TextField';
 export * from './TileButton';
 export * from './useAndroidBack';

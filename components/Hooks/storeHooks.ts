@@ -1,5 +1,6 @@
 /** Selectors that many screens share. Read any other state with `useStore(context.stores.x, selector)`. */
 import {useStore} from 'zustand';
+import type {Group} from '../../lib/Domain/documents';
 import type {LocaleSettings} from '../../lib/Platform/system';
 import {selectIsPro} from '../../lib/Stores/accountStore';
 import type {CounterEntry, CounterView} from '../../lib/Stores/counterStore';
@@ -27,6 +28,10 @@ export function useIsCounterRemoved(counterId: string): boolean {
 
 export function useLocale(): LocaleSettings {
   return useStore(useAppContext().stores.system, state => state.locale);
+}
+
+export function useGroups(): Group[] {
+  return useStore(useAppContext().stores.account, state => state.groups);
 }
 
 export function useDeviceId(): string | null {

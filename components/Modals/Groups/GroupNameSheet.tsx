@@ -2,9 +2,9 @@ import type {Group} from '../../../lib/Domain/documents';
 import {isDuplicateGroupName} from '../../../lib/Domain/groups';
 import {MAX_GROUP_NAME_LENGTH, MAX_GROUPS} from '../../../lib/Domain/limits';
 import {createGroup, renameGroup} from '../../../lib/Services/groupService';
+import {useGroups} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {NameSheet} from '../NameSheet';
-import {useGroups} from './useGroups';
 
 interface Props {
   /** The group to rename; omitted to create one. */

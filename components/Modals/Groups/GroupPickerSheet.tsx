@@ -4,8 +4,8 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useState} from 'react';
 import {findGroup, UNGROUPED_NAME} from '../../../lib/Domain/groups';
 import {Button, OptionSheet} from '../../Controls';
+import {useGroups} from '../../Hooks/storeHooks';
 import {GroupNameSheet} from './GroupNameSheet';
-import {useGroups} from './useGroups';
 
 interface Props {
   isVisible: boolean;

@@ -18,11 +18,14 @@ import {
   ModalScreen,
   Notice,
 } from '../../Controls';
-import {useCounterEntries, useIsOffline} from '../../Hooks/storeHooks';
+import {
+  useCounterEntries,
+  useGroups,
+  useIsOffline,
+} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {GroupNameSheet} from './GroupNameSheet';
 import {GroupRow} from './GroupRow';
-import {useGroups} from './useGroups';
 
 type Props = ScreenProps<'Groups'>;
 

@@ -28,10 +28,9 @@ import {
   SearchField,
   SectionHeader,
 } from '../../Controls';
-import {useLocale} from '../../Hooks/storeHooks';
+import {useGroups, useLocale} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {useNow} from '../../Hooks/useNow';
-import {useGroups} from '../../Modals/Groups/useGroups';
 import {HomeRow} from './HomeRow';
 import {NextUpCard} from './NextUpCard';
 import {RecoveryCodeCard} from './RecoveryCodeCard';

@@ -2,10 +2,9 @@ import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromB
 import {runAction} from '../../../lib/Services/actionService';
 import {showDialog, showToast} from '../../../lib/Services/overlayService';
 import {replaceRecoveryCode} from '../../../lib/Services/recoveryService';
-import {Section} from '../../Controls';
+import {Section, TaskRow} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {useBusyTask} from '../../Hooks/useBusyTask';
-import {TaskRow} from '../YourData/TaskRow';
 
 export function ReplaceCodeSection() {
   const context = useAppContext();

@@ -3,9 +3,9 @@ import {formatCount} from '../../../lib/Helpers/numberHelper';
 import type {AppContext} from '../../../lib/Services/appContext';
 import {showDialog} from '../../../lib/Services/overlayService';
 import {deletePersonalData} from '../../../lib/Services/personalDataService';
+import {TaskRow} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {useBusyTask} from '../../Hooks/useBusyTask';
-import {TaskRow} from './TaskRow';
 
 function describeDeletion({stores}: AppContext): string {
   const {device} = stores.account.getState();

@@ -6,13 +6,18 @@ import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {useNavigation} from '@react-navigation/native';
 import {useStore} from 'zustand';
 import {exportPersonalData} from '../../../lib/Services/personalDataService';
-import {EmptyState, ListRow, Section, StackScreen} from '../../Controls';
+import {
+  EmptyState,
+  ListRow,
+  Section,
+  StackScreen,
+  TaskRow,
+} from '../../Controls';
 import {useIsPro} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {useBusyTask} from '../../Hooks/useBusyTask';
 import {DataSummarySection} from './DataSummarySection';
 import {DeleteDataRow} from './DeleteDataRow';
-import {TaskRow} from './TaskRow';
 
 function abbreviateId(deviceId: string): string {
   return `${deviceId.slice(0, 4)}…${deviceId.slice(-3)}`;

@@ -1,11 +1,11 @@
 import {ActivityIndicator} from 'react-native';
-import {useTheme} from '../../../styles';
-import {ListRow, type IconDefinition} from '../../Controls';
+import {useTheme} from '../../styles';
+import type {IconDefinition} from './Icon';
+import {ListRow} from './ListRow';
 
 interface Props {
   icon: IconDefinition;
   label: string;
-  subtitle?: string;
   isBusy: boolean;
   isDestructive?: boolean;
   onPress(): void;
