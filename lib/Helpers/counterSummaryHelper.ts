@@ -30,7 +30,7 @@ export interface CounterSummary {
   /** `parts` in words, for screen readers. */
   description: string;
   caption: string;
-  /** 0 to 1; null for a tally without a target. */
+  /** 0 to 1; null for an up/down counter without a target. */
   progress: number | null;
 }
 

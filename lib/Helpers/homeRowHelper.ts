@@ -23,7 +23,7 @@ interface RowContent {
   subtitle: string;
 }
 
-function describeTally(
+function describeUpDown(
   counter: UpDownCounter,
   nowMs: number,
   locale: LocaleSettings,
@@ -85,7 +85,7 @@ export function describeHomeRow(
           }
         : {
             figure,
-            subtitle: describeTally(
+            subtitle: describeUpDown(
               pendingCount > 0 ? {...counter, updatedAt: nowMs} : counter,
               nowMs,
               locale,

@@ -15,15 +15,17 @@ export function describeSwitchLoss(context: AppContext): string | null {
     device?.ownedCounterCount ?? 0,
   );
   const unsentCount = countUnsentOperations(context);
-  const possessions = [
+  const lostItems = [
     counterCount > 0 && formatCount(counterCount, 'counter', locale),
     groups.length > 0 && formatCount(groups.length, 'group', locale),
     device?.isPro && 'Pro',
   ].filter(Boolean);
-  if (possessions.length === 0) {
+  if (lostItems.length === 0) {
     return null;
   }
-  const list = possessions.join(', ').replace(/, (?!.*, )/, ' and ');
+  const lastItem = lostItems.pop();
+  const list =
+    lostItems.length > 0 ? `${lostItems.join(', ')} and ${lastItem}` : lastItem;
   const unsentWarning = ` ${formatCount(unsentCount, 'unsent change', locale)} will be lost.`;
   return (
     `This phone has ${list}, which won't carry over. To switch back later, you need this phone's current code.` +

@@ -9,7 +9,7 @@ import {Button, LoadingState, ModalScreen} from '../../Controls';
 import {useIsSignedIn} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {useBusyTask} from '../../Hooks/useBusyTask';
-import {useServerQuery} from '../../Hooks/useServerQuery';
+import {useAsyncValue} from '../../Hooks/useAsyncValue';
 import {InviteDetails} from './InviteDetails';
 import {InviteFailure} from './InviteFailure';
 
@@ -27,7 +27,7 @@ export function InviteModal({navigation, route}: Props) {
   const context = useAppContext();
   const isSignedIn = useIsSignedIn();
   const [isJoining, runTask] = useBusyTask();
-  const {result, reloadValue} = useServerQuery(
+  const {result, reloadValue} = useAsyncValue(
     useCallback(
       () => callServer(context, 'getInvitePreview', {token}),
       [context, token],

@@ -9,7 +9,7 @@ import {
 import {Button} from '../../Controls';
 import {useIsOffline} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
-import {useServerQuery} from '../../Hooks/useServerQuery';
+import {useAsyncValue} from '../../Hooks/useAsyncValue';
 import {PurchaseNotice} from './PurchaseNotice';
 
 type StoreFlow = (context: AppContext) => Promise<PurchaseOutcome>;
@@ -18,7 +18,7 @@ export function PurchasePanel() {
   const context = useAppContext();
   const {billing} = context.services;
   const isOffline = useIsOffline();
-  const {result: product, reloadValue: reloadProduct} = useServerQuery(
+  const {result: product, reloadValue: reloadProduct} = useAsyncValue(
     useCallback(() => billing.getProduct(), [billing]),
   );
   const [runningFlow, setRunningFlow] = useState<'buy' | 'restore' | null>(

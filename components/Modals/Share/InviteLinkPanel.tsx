@@ -23,7 +23,7 @@ import {LIGHT_COLOURS} from '../../../styles';
 import {Button, Card, Icon, ListRow, QrCode, TileButton} from '../../Controls';
 import {useLocale} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
-import {useServerQuery} from '../../Hooks/useServerQuery';
+import {useAsyncValue} from '../../Hooks/useAsyncValue';
 import {InviteCard} from './InviteCard';
 
 const QR_SIZE = 176;
@@ -38,7 +38,7 @@ export function InviteLinkPanel({counter, role}: Props) {
   const context = useAppContext();
   const locale = useLocale();
   const counterId = counter.id;
-  const {result, reloadValue} = useServerQuery(
+  const {result, reloadValue} = useAsyncValue(
     useCallback(
       () => callServer(context, 'createInvite', {counterId, role}),
       [context, counterId, role],

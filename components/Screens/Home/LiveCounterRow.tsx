@@ -25,7 +25,7 @@ export function LiveCounterRow({counterId, ...handlers}: Props) {
   const {counter} = view;
   const {figure, subtitle} = describeHomeRow(view, isOffline, nowMs, locale);
   const layout = getStepperLayout(figure.text, windowSize);
-  const isTally = counter.type === 'up_down';
+  const isUpDown = counter.type === 'up_down';
   return (
     <View>
       <CounterRow
@@ -33,9 +33,9 @@ export function LiveCounterRow({counterId, ...handlers}: Props) {
         counter={counter}
         subtitle={subtitle}
         figure={figure}
-        isStacked={isTally && layout.isStacked}
+        isStacked={isUpDown && layout.isStacked}
         controls={
-          isTally && (
+          isUpDown && (
             <RowStepper
               counter={counter}
               text={figure.text}

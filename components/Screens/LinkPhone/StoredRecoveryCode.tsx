@@ -4,7 +4,7 @@ import {getFailureMessage} from '../../../lib/Helpers/failureHelper';
 import {findCode} from '../../../lib/Services/keychainService';
 import {Button, EmptyState, LoadingState} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
-import {useServerQuery} from '../../Hooks/useServerQuery';
+import {useAsyncValue} from '../../Hooks/useAsyncValue';
 import {RecoveryCodeGuide} from './RecoveryCodeGuide';
 import {RecoveryCodeView} from './RecoveryCodeView';
 
@@ -15,7 +15,7 @@ interface Props {
 
 export function StoredRecoveryCode({secretHash}: Props) {
   const context = useAppContext();
-  const {result, reloadValue} = useServerQuery(
+  const {result, reloadValue} = useAsyncValue(
     useCallback(() => findCode(context, secretHash), [context, secretHash]),
   );
 

@@ -11,7 +11,7 @@ import {callServer} from '../../../lib/Services/actionService';
 import {ListRow, LoadingState, Notice, Section} from '../../Controls';
 import {useLocale} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
-import {useServerQuery} from '../../Hooks/useServerQuery';
+import {useAsyncValue} from '../../Hooks/useAsyncValue';
 
 const ROWS = [
   {field: 'ownedCounterCount', label: 'Counters', icon: faLayerGroup},
@@ -25,7 +25,7 @@ const ROWS = [
 export function DataSummarySection() {
   const locale = useLocale();
   const context = useAppContext();
-  const {result, reloadValue} = useServerQuery(
+  const {result, reloadValue} = useAsyncValue(
     useCallback(() => callServer(context, 'getDataSummary', {}), [context]),
   );
 

@@ -7,7 +7,7 @@ import {useIsOffline, useIsSignedIn} from './storeHooks';
  * Runs `loadValue`, which must be memoized. `result` is null while it runs.
  * A failed load repeats by itself when the phone reconnects or signs in.
  */
-export function useServerQuery<Value>(loadValue: () => Promise<Value>) {
+export function useAsyncValue<Value>(loadValue: () => Promise<Value>) {
   const [result, setResult] = useState<ActionResult<Value> | null>(null);
   const [attemptIndex, setAttemptIndex] = useState(0);
   const reloadValue = useCallback(
