@@ -62,6 +62,8 @@ export async function installApp(
   await enterDisplayName(phone.page, displayName);
   await pressButton(phone.page, 'Allow notifications');
   await waitForText(phone.page, 'No counters yet');
+  // A slow registration shows the empty Home under the offline banner.
+  await phone.page.getByText("You're offline").waitFor({state: 'hidden'});
   return phone;
 }
 

@@ -33,7 +33,7 @@ async function createWedding(): Promise<BrowserPhone> {
   await pickDateTime(page, 'Time', '16:00');
   await pressButton(page, /^Time zone/);
   await page.getByLabel('Search by city or country').fill('hawaii ');
-  await page.getByRole('dialog').getByRole('radio').first().click();
+  await page.getByRole('radio', {name: /^Hawaii/}).click();
   await pressButton(page, 'Save');
   await waitForText(page, /Jun 13.*11:00/);
   return phone;
