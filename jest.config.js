@@ -14,6 +14,11 @@ const TRANSFORMED_PACKAGES = [
 
 const ESBUILD_TRANSFORMER = '<rootDir>/test/support/jest/esbuildTransformer.js';
 
+const SHARED_SETUP_FILES = [
+  '<rootDir>/test/support/jest/setupMidnight.ts',
+  '<rootDir>/test/support/jest/setupCleanup.ts',
+];
+
 const sharedConfig = {
   testEnvironment: 'node',
   setupFiles: ['<rootDir>/test/support/jest/selectEmulators.ts'],
@@ -40,7 +45,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/(app|browser)/'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/jest/setupCleanup.ts'],
+      setupFilesAfterEnv: SHARED_SETUP_FILES,
     },
     {
       ...nodeConfig,
@@ -48,7 +53,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
       globalSetup: '<rootDir>/test/support/jest/buildPreview.ts',
       setupFilesAfterEnv: [
-        '<rootDir>/test/support/jest/setupCleanup.ts',
+        ...SHARED_SETUP_FILES,
         '<rootDir>/test/support/jest/setupBrowser.ts',
       ],
     },
@@ -67,7 +72,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup.js',
       ],
       setupFilesAfterEnv: [
-        '<rootDir>/test/support/jest/setupCleanup.ts',
+        ...SHARED_SETUP_FILES,
         '<rootDir>/test/support/jest/setupApp.ts',
       ],
     },

@@ -106,7 +106,7 @@ describe('the API keys screen', () => {
 
   it('keeps the label when the phone is offline', async () => {
     await openApiKeys();
-    await phone.goOffline();
+    phone.goOffline();
 
     await submitLabel('Door sensor');
 

@@ -43,8 +43,12 @@ test('acceptance check 8: resetting a 12-day streak gives 0 days and a best of 1
 
   await waitForStoredBest(counterId, 12);
   await phone.screen.findByText('You reset the streak');
-  expect(phone.screen.getByLabelText('No sugar, 0 days')).toBeOnTheScreen();
-  expect(phone.screen.getByLabelText('12 best streak')).toBeOnTheScreen();
+  expect(
+    await phone.screen.findByLabelText('No sugar, 0 days'),
+  ).toBeOnTheScreen();
+  expect(
+    await phone.screen.findByLabelText('12 best streak'),
+  ).toBeOnTheScreen();
 });
 
 test('declining the confirmation keeps the streak', async () => {

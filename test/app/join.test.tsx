@@ -1,13 +1,13 @@
-import {fireEvent} from '@testing-library/react-native';
 import type {InviteRole, Membership} from '../../lib/Domain/documents';
 import {buildInviteLink} from '../../lib/Domain/inviteLink';
 import {readDocument} from '../support/admin';
 import {addMember, createUpDownCounter} from '../support/counterBuilders';
 import {renderApp, type RenderedPhone} from '../support/renderApp';
-import {pressControl, renderCounter} from '../support/counterScreen';
+import {pressControl, renderCounter, typeText} from '../support/counterScreen';
 import {createTestDevice} from '../support/testDevice';
 import type {PhoneOptions} from '../support/testPhone';
 import {waitUntil} from '../support/waitUntil';
+import {submitName} from './identity/identitySteps';
 
 async function createInvite(role: InviteRole = 'editor') {
   const owner = await createTestDevice({displayName: 'Mia'});
@@ -27,14 +27,6 @@ async function renderJoinTab(options: PhoneOptions = {}) {
   return phone;
 }
 
-async function enterName(phone: RenderedPhone) {
-  fireEvent.changeText(
-    await phone.screen.findByLabelText('What should people call you?'),
-    'Jon',
-  );
-  await pressControl(phone, 'Start counting');
-}
-
 function findInviteTitle(phone: RenderedPhone) {
   return phone.screen.findByText('Mia invited you');
 }
@@ -48,7 +40,7 @@ describe('an invite link', () => {
     const {counterId, link} = await createInvite('viewer');
     const phone = await renderApp({initialUrl: link});
 
-    await enterName(phone);
+    await submitName(phone, 'Jon');
     await findInviteTitle(phone);
     await pressControl(phone, 'Join');
 
@@ -74,7 +66,7 @@ describe('an invite link', () => {
     );
 
     const phone = await renderApp({initialUrl: link});
-    await enterName(phone);
+    await submitName(phone, 'Jon');
 
     expect(
       await phone.screen.findByText('Invite expired or revoked'),
@@ -89,7 +81,7 @@ describe('an invite link', () => {
     );
 
     await phone.restart();
-    await enterName(phone);
+    await submitName(phone, 'Jon');
 
     expect(await findInviteTitle(phone)).toBeVisible();
   });
@@ -100,7 +92,7 @@ describe('an invite link', () => {
       initialUrl: link,
       authBehaviour: 'rate_limited',
     });
-    await enterName(phone);
+    await submitName(phone, 'Jon');
     await phone.screen.findByText('Your invite is waiting');
 
     phone.setAuthBehaviour('normal');
@@ -236,10 +228,7 @@ describe('the Join tab', () => {
 
   test('keeps typed text that is no invite, with a field error', async () => {
     const phone = await renderJoinTab();
-    fireEvent.changeText(
-      await phone.screen.findByLabelText('Or use an invite link'),
-      'hello',
-    );
+    await typeText(phone, 'Or use an invite link', 'hello');
 
     await pressControl(phone, 'Open invite');
 

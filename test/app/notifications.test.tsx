@@ -6,7 +6,7 @@ import {readCounter, readDocument, readDocuments} from '../support/admin';
 import {addMember, createCountdown} from '../support/counterBuilders';
 import {processNoticesAt} from '../support/notices';
 import {renderApp} from '../support/renderApp';
-import {pressControl, renderCounter} from '../support/counterScreen';
+import {pressControl, renderCounter, typeText} from '../support/counterScreen';
 import {createTestDevice} from '../support/testDevice';
 import type {PhoneOptions} from '../support/testPhone';
 import {waitUntil} from '../support/waitUntil';
@@ -93,10 +93,7 @@ describe("a viewer's reminder sheet", () => {
     }
     async function addCustomReminder(dayCountText: string) {
       await pressControl(phone, 'Another time before');
-      fireEvent.changeText(
-        await phone.screen.findByLabelText('How long before?'),
-        dayCountText,
-      );
+      await typeText(phone, 'How long before?', dayCountText);
       await pressControl(phone, 'Add reminder');
     }
     return {phone, waitForReminders, addCustomReminder};

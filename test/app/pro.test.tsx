@@ -139,7 +139,7 @@ describe('buying', () => {
   it('takes no payment while offline', async () => {
     await openProScreen();
     await phone.screen.findByText(UNLOCK_LABEL);
-    await phone.goOffline();
+    phone.goOffline();
 
     await pressControl(phone, UNLOCK_LABEL);
 

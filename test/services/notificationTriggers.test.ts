@@ -174,15 +174,21 @@ describe('daily reminders', () => {
     phone.lifecycle.resumeApp();
     await scheduleNotifications(phone.context);
 
-    const times = listTriggerTimes(phone).map(at =>
-      getWallClockTime(at, 'America/New_York').slice(11),
-    );
-    expect(new Set(times)).toEqual(new Set(['15:00']));
+    await waitUntil(() => {
+      const times = listTriggerTimes(phone).map(at =>
+        getWallClockTime(at, 'America/New_York').slice(11),
+      );
+      expect(new Set(times)).toEqual(new Set(['15:00']));
+    });
   });
 });
 
 describe('streak milestones', () => {
-  const milestoneDate = getLocalDate({days: 5});
+  let milestoneDate: string;
+
+  beforeEach(() => {
+    milestoneDate = getLocalDate({days: 5});
+  });
 
   async function setUpStreakIn(timeZone: string) {
     const device = await createTestDevice();

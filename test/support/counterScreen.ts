@@ -1,5 +1,5 @@
 /** Drives the Counter screen of a rendered phone. */
-import {fireEvent} from '@testing-library/react-native';
+import {fireEvent, screen as lastScreen} from '@testing-library/react-native';
 import type {Role} from 'react-native';
 import {readCounter} from './admin';
 import {createDaysSinceCounter, createUpDownCounter} from './counterBuilders';
@@ -8,12 +8,23 @@ import {createTestDevice, type TestDevice} from './testDevice';
 import type {PhoneOptions} from './testPhone';
 import {waitUntil} from './waitUntil';
 
+/** `fireEvent` silently ignores the elements of every phone but the one rendered last. */
+function assertRenderedLast(screen: RenderedPhone['screen']): void {
+  if (screen !== lastScreen) {
+    throw new Error(
+      'Only the phone rendered last receives events. Render observers first, or make them headless.',
+    );
+  }
+}
+
+/** Waits until the control is enabled, since `fireEvent` ignores a disabled one. */
 export async function pressControl(
   {screen}: RenderedPhone,
   name: string | RegExp,
   role: Role = 'button',
 ): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, {name}));
+  assertRenderedLast(screen);
+  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
 }
 
 export async function typeText(
@@ -21,6 +32,7 @@ export async function typeText(
   label: string,
   text: string,
 ): Promise<void> {
+  assertRenderedLast(screen);
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await screen.findByDisplayValue(text);
 }

@@ -10,6 +10,7 @@ import {
 import {getLocalDate} from '../../support/counterBuilders';
 import {pressControl, typeText} from '../../support/counterScreen';
 import type {PhoneOptions} from '../../support/testPhone';
+import {waitUntil} from '../../support/waitUntil';
 
 async function renderNamedForm(typeLabel: string, options?: PhoneOptions) {
   const {phone} = await renderNewCounterForm(options);
@@ -94,9 +95,11 @@ describe('a new countdown', () => {
 
     const {id} = await saveForm(phone);
 
-    expect(await readDocuments('reminders', {counterId: id})).toMatchObject([
-      {kind: 'before_event', offsetMinutes: 1440},
-    ]);
+    await waitUntil(async () =>
+      expect(await readDocuments('reminders', {counterId: id})).toMatchObject([
+        {kind: 'before_event', offsetMinutes: 1440},
+      ]),
+    );
   });
 });
 

@@ -25,6 +25,7 @@ import {
 import {createGroup} from '../../support/groupBuilders';
 import {renderApp} from '../../support/renderApp';
 import {createTestDevice} from '../../support/testDevice';
+import {waitUntil} from '../../support/waitUntil';
 
 it('clears a bound whose field is emptied', async () => {
   const {phone} = await renderUpDownCounter({step: 5, max: 50});
@@ -54,9 +55,11 @@ it('moves the counter to the picked group', async () => {
 
   await saveForm(phone);
 
-  expect(
-    await readDocument(`memberships/${counterId}_${owner.deviceId}`),
-  ).toMatchObject({groupId});
+  await waitUntil(async () =>
+    expect(
+      await readDocument(`memberships/${counterId}_${owner.deviceId}`),
+    ).toMatchObject({groupId}),
+  );
 });
 
 it('renames a passed event', async () => {

@@ -1,11 +1,10 @@
-import {fireEvent} from '@testing-library/react-native';
 import type {Group, Membership} from '../../../lib/Domain/documents';
 import {MAX_GROUP_NAME_LENGTH, MAX_GROUPS} from '../../../lib/Domain/limits';
 import {adminFirestore, readDocuments} from '../../support/admin';
 import {addMember, createUpDownCounter} from '../../support/counterBuilders';
 import {createGroup} from '../../support/groupBuilders';
 import {renderApp, type RenderedPhone} from '../../support/renderApp';
-import {pressControl} from '../../support/counterScreen';
+import {pressControl, typeText} from '../../support/counterScreen';
 import {createTestDevice} from '../../support/testDevice';
 import {waitUntil} from '../../support/waitUntil';
 import {findRow, listVisibleNames, openRowMenu, queryRow} from './homeQueries';
@@ -27,7 +26,7 @@ async function submitGroupName(
   name: string,
   buttonName = 'Create group',
 ) {
-  fireEvent.changeText(await phone.screen.findByLabelText('Group name'), name);
+  await typeText(phone, 'Group name', name);
   await pressControl(phone, buttonName);
 }
 
@@ -50,11 +49,13 @@ describe('creating a group', () => {
     const phone = await openNewGroupSheet();
     await submitGroupName(phone, '  Garden 🌱 ');
     await phone.screen.findByText('Garden 🌱');
-    expect(await readGroupNames(phone)).toEqual([
-      'Team',
-      'Family',
-      'Garden 🌱',
-    ]);
+    await waitUntil(async () =>
+      expect(await readGroupNames(phone)).toEqual([
+        'Team',
+        'Family',
+        'Garden 🌱',
+      ]),
+    );
   });
 
   test.each([
@@ -115,7 +116,9 @@ describe('editing groups', () => {
     await submitGroupName(phone, 'Office', 'Save name');
     await pressControl(phone, 'Done');
     expect(await findRow(phone, 'Office')).toBeOnTheScreen();
-    expect(await readGroupNames(phone)).toEqual(['Office', 'Family']);
+    await waitUntil(async () =>
+      expect(await readGroupNames(phone)).toEqual(['Office', 'Family']),
+    );
   });
 
   test('reorders the sections of Home', async () => {
@@ -124,11 +127,13 @@ describe('editing groups', () => {
     await pressControl(phone, 'Move Family up');
     await waitUntil(async () => (await readGroupNames(phone))[0] === 'Family');
     await pressControl(phone, 'Done');
-    expect(listVisibleNames(phone, ['Team', 'Family', 'Laps'])).toEqual([
-      'Family',
-      'Team',
-      'Laps',
-    ]);
+    await waitUntil(() =>
+      expect(listVisibleNames(phone, ['Team', 'Family', 'Laps'])).toEqual([
+        'Family',
+        'Team',
+        'Laps',
+      ]),
+    );
   });
 
   test('moves the counters of a deleted group to "Ungrouped"', async () => {

@@ -12,7 +12,7 @@ import {
   getLocalDateTime,
 } from '../../support/counterBuilders';
 import {renderApp} from '../../support/renderApp';
-import {pressControl} from '../../support/counterScreen';
+import {pressControl, waitForServerValue} from '../../support/counterScreen';
 import {createTestDevice} from '../../support/testDevice';
 import {waitUntil} from '../../support/waitUntil';
 import {findRow, listVisibleNames, openRowMenu, queryRow} from './homeQueries';
@@ -112,7 +112,7 @@ describe('a tally row', () => {
     const {phone, counterId} = await renderFailedTap();
     await pressControl(phone, 'Retry');
     expect(await findRow(phone, 'Laps, 1')).toBeOnTheScreen();
-    expect((await readCounter(counterId)).value).toBe(1);
+    await waitForServerValue(counterId, 1);
   });
 
   test('drops a failed tap on Discard', async () => {

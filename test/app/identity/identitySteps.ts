@@ -1,7 +1,6 @@
 /** Steps and look-ups that the identity tests share. */
-import {fireEvent} from '@testing-library/react-native';
 import type {RenderedPhone} from '../../support/renderApp';
-import {pressControl} from '../../support/counterScreen';
+import {pressControl, typeText} from '../../support/counterScreen';
 
 export const NAME_FIELD_LABEL = 'What should people call you?';
 
@@ -9,10 +8,7 @@ export async function submitName(
   phone: RenderedPhone,
   name: string,
 ): Promise<void> {
-  fireEvent.changeText(
-    await phone.screen.findByLabelText(NAME_FIELD_LABEL),
-    name,
-  );
+  await typeText(phone, NAME_FIELD_LABEL, name);
   await pressControl(phone, 'Start counting');
 }
 
@@ -36,10 +32,7 @@ export async function submitRecoveryCode(
   phone: RenderedPhone,
   text: string,
 ): Promise<void> {
-  fireEvent.changeText(
-    await phone.screen.findByLabelText('Recovery code'),
-    text,
-  );
+  await typeText(phone, 'Recovery code', text);
   await pressControl(phone, 'Bring back my counters');
 }
 

@@ -1,4 +1,3 @@
-import {fireEvent} from '@testing-library/react-native';
 import type {DataExportPage} from '../../../lib/Domain/callables';
 import {adminAuth, readDocument} from '../../support/admin';
 import {
@@ -8,7 +7,7 @@ import {
   createUpDownCounter,
 } from '../../support/counterBuilders';
 import {renderApp, type RenderedPhone} from '../../support/renderApp';
-import {pressControl} from '../../support/counterScreen';
+import {pressControl, typeText} from '../../support/counterScreen';
 import {
   createUniqueName,
   readDevicesNamed,
@@ -43,9 +42,7 @@ async function exportData(phone: RenderedPhone) {
 describe('display name in Settings', () => {
   async function saveName(phone: RenderedPhone, name: string) {
     await openSettingsRow(phone, /^Change your name/);
-    const field = await phone.screen.findByLabelText(NAME_FIELD_LABEL);
-    fireEvent.changeText(field, name);
-    await phone.screen.findByDisplayValue(name);
+    await typeText(phone, NAME_FIELD_LABEL, name);
     await pressControl(phone, 'Save');
   }
 
@@ -185,7 +182,7 @@ describe('Delete my data', () => {
     await completeFirstLaunch(phone);
 
     await phone.screen.findByText('No counters yet');
-    expect(phone.deviceId).not.toBe(device.deviceId);
+    await waitUntil(() => expect(phone.deviceId).not.toBe(device.deviceId));
   });
 
   test('returns a linked phone to first launch', async () => {
