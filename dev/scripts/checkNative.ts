@@ -7,18 +7,18 @@ import {
   KOTLIN_ROOT,
   listFiles,
   readText,
-  REPOSITORY_ROOT,
 } from '../../test/native/support/nativeFiles';
+import {resolveFromRoot, ROOT_DIRECTORY} from '../paths';
 
 const OUTPUT_DIRECTORY = 'build/native';
 const GSON_JAR = process.env.GSON_JAR ?? '/usr/share/java/gson.jar';
 
-function runCommand(command: string, args: string[]): void {
-  execFileSync(command, args, {cwd: REPOSITORY_ROOT, stdio: 'inherit'});
+function runCommandSync(command: string, args: string[]): void {
+  execFileSync(command, args, {cwd: ROOT_DIRECTORY, stdio: 'inherit'});
 }
 
 function checkKotlinStyle(): void {
-  runCommand('ktlint', ['android/app/src/**/*.kt', 'test/native/**/*.kt']);
+  runCommandSync('ktlint', ['android/app/src/**/*.kt', 'test/native/**/*.kt']);
 }
 
 function runKotlinCore(): void {
@@ -26,17 +26,21 @@ function runKotlinCore(): void {
     throw new Error(`GSON_JAR must name Gson's jar, received ${GSON_JAR}`);
   }
   const classDirectory = `${OUTPUT_DIRECTORY}/classes`;
-  runCommand('kotlinc', [
+  runCommandSync('kotlinc', [
     ...[`${KOTLIN_ROOT}/widget/core`, 'test/native/kotlin'],
     ...['-Werror', '-classpath', GSON_JAR, '-d', classDirectory],
   ]);
-  runCommand('kotlin', [
+  runCommandSync('kotlin', [
     ...['-classpath', [classDirectory, GSON_JAR].join(path.delimiter)],
     'com.countalong.app.widget.core.WidgetCoreCheckKt',
   ]);
 }
 
-function requireAll(names: string[], source: string, description: string) {
+function assertContainsAll(
+  names: string[],
+  source: string,
+  description: string,
+) {
   const missingNames = names.filter(name => !source.includes(name));
   if (names.length === 0 || missingNames.length > 0) {
     throw new Error(`${description} lacks [${missingNames.join(', ')}]`);
@@ -65,7 +69,7 @@ function checkAndroidModules(): void {
         `override fun ${name}(${parameters!.replace(/(\w+) (\w+)/g, '$2: $1').replace(/\bdouble\b/g, 'Double')})`,
     );
     const source = kotlin.find(text => text.includes(`: ${specName}(`)) ?? '';
-    requireAll(signatures, source, `The Kotlin subclass of ${specName}`);
+    assertContainsAll(signatures, source, `The Kotlin subclass of ${specName}`);
   }
 }
 
@@ -78,8 +82,12 @@ function checkIosModules(): void {
     const selectors = listSelectors(body!);
     const adapter = `ios/Countalong/Modules/RCT${moduleName}.mm`;
     const implementation = `ios/Countalong/Modules/${moduleName}Module.swift`;
-    requireAll(selectors, listSelectors(readText(adapter)).join(), adapter);
-    requireAll(
+    assertContainsAll(
+      selectors,
+      listSelectors(readText(adapter)).join(),
+      adapter,
+    );
+    assertContainsAll(
       selectors.map(selector => `@objc(${selector})`),
       readText(implementation),
       implementation,
@@ -95,17 +103,17 @@ function checkGeneratedInterfaces(): void {
       ...['--path', '.', '--targetPlatform', 'all', '--source', 'library'],
       ...['--outputPath', `${OUTPUT_DIRECTORY}/codegen`],
     ],
-    {cwd: REPOSITORY_ROOT},
+    {cwd: ROOT_DIRECTORY},
   );
   checkAndroidModules();
   checkIosModules();
 }
 
 function checkProjectFiles(): void {
-  runCommand('npx', ['jest', '--runInBand', 'test/native/']);
+  runCommandSync('npx', ['jest', '--runInBand', 'test/native/']);
 }
 
-rmSync(path.join(REPOSITORY_ROOT, OUTPUT_DIRECTORY), {
+rmSync(resolveFromRoot(OUTPUT_DIRECTORY), {
   recursive: true,
   force: true,
 });

@@ -1,5 +1,4 @@
 import {existsSync} from 'node:fs';
-import path from 'node:path';
 import {dependencies} from '../../package.json';
 import {
   ANDROID_MAIN,
@@ -9,9 +8,9 @@ import {
   listFiles,
   readText,
   readXml,
-  REPOSITORY_ROOT,
   type XmlElement,
 } from './support/nativeFiles';
+import {resolveFromRoot} from '../../dev/paths';
 
 const manifest = readXml(`${ANDROID_MAIN}/AndroidManifest.xml`);
 const application = findElements(manifest, 'application')[0]!;
@@ -54,7 +53,7 @@ test('requests only the permissions in use', () => {
 test("requests or removes every permission of the dependencies' source manifests", () => {
   const mergedNames = Object.keys(dependencies)
     .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
-    .filter(filePath => existsSync(path.join(REPOSITORY_ROOT, filePath)))
+    .filter(filePath => existsSync(resolveFromRoot(filePath)))
     .flatMap(filePath => findElements(readXml(filePath), 'uses-permission'))
     .map(getName);
 

@@ -5,8 +5,8 @@ import {
   listFiles,
   readPlist,
   readText,
-  REPOSITORY_ROOT,
 } from './support/nativeFiles';
+import {resolveFromRoot} from '../../dev/paths';
 
 const TARGET_NAMES = ['Countalong', 'CountalongWidgets'];
 const ASSETS = 'ios/Countalong/Images.xcassets';
@@ -119,7 +119,7 @@ test('lists exactly the image files of the asset catalog', () => {
 
 test('has an app icon without the alpha channel that the App Store refuses', () => {
   const icon = readFileSync(
-    path.join(REPOSITORY_ROOT, ASSETS, 'AppIcon.appiconset/AppIcon.png'),
+    resolveFromRoot(ASSETS, 'AppIcon.appiconset/AppIcon.png'),
   );
 
   expect(icon[PNG_COLOUR_TYPE_OFFSET]).toBe(PNG_OPAQUE_RGB);

@@ -3,7 +3,8 @@ import {
   parseReleaseSettings,
   RELEASE_SETTING_NAMES,
 } from '../../lib/Platform/releaseSettings';
-import {findMatches, readText, REPOSITORY_ROOT} from './support/nativeFiles';
+import {findMatches, readText} from './support/nativeFiles';
+import {ROOT_DIRECTORY} from '../../dev/paths';
 
 const VALID_SETTINGS = {
   FIREBASE_API_KEY: 'key',
@@ -19,7 +20,7 @@ function runBuildCheck(variables: Record<string, string>) {
     process.execPath,
     ['--import', 'tsx', 'scripts/checkReleaseSettings.ts', 'LINK_HOST'],
     {
-      cwd: REPOSITORY_ROOT,
+      cwd: ROOT_DIRECTORY,
       env: {...VALID_SETTINGS, ...variables},
       encoding: 'utf8',
     },

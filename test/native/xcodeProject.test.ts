@@ -2,12 +2,8 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {parse} from '@bacons/xcode/json';
 import {APPLICATION_ID} from '../../lib/Domain/storeIdentifiers';
-import {
-  findMatches,
-  listFiles,
-  readText,
-  REPOSITORY_ROOT,
-} from './support/nativeFiles';
+import {findMatches, listFiles, readText} from './support/nativeFiles';
+import {resolveFromRoot} from '../../dev/paths';
 
 interface ProjectObject {
   isa: string;
@@ -116,7 +112,7 @@ describe.each([
         settings.INFOPLIST_FILE!,
         settings.CODE_SIGN_ENTITLEMENTS!,
       ])
-      .filter(name => !existsSync(path.join(REPOSITORY_ROOT, 'ios', name)));
+      .filter(name => !existsSync(resolveFromRoot('ios', name)));
 
     expect(missingPaths).toEqual([]);
   });

@@ -35,7 +35,7 @@ const ID_TOKENS: Record<CallerName, [uid: string, claims?: object] | null> = {
   staleSession: ['owner'],
 };
 
-export function getUid(callerName: CallerName): string {
+function getUid(callerName: CallerName): string {
   return ID_TOKENS[callerName]?.[0] ?? 'nobody';
 }
 

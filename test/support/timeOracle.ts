@@ -107,7 +107,7 @@ function findOffsetChange(startMs: number, timeZone: string): number {
   return instantMs;
 }
 
-export const zoneArbitrary = fc.constantFrom(...ZONES);
+const zoneArbitrary = fc.constantFrom(...ZONES);
 
 export const instantArbitrary = fc
   .integer({

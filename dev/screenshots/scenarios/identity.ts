@@ -1,22 +1,14 @@
 import type {Page} from 'playwright-core';
 import {createInviteToken} from '../../../lib/Domain/inviteLink';
 import {createRecoveryCode} from '../../../lib/Domain/recoveryCode';
-import {pressButton} from '../../../test/support/browser/gestures';
+import {pressButton, waitForText} from '../../../test/support/browser/gestures';
 import {createUpDownCounter} from '../../../test/support/counterBuilders';
 import {createTestDevice} from '../../../test/support/testDevice';
 import {createSampleCounters} from '../../seed/sampleCounters';
 import type {Scenarios} from '../scenario';
+import {openSettingsRow} from '../scenarioSteps';
 
 const LONGEST_NAME = 'Wilhelmina Montgomery-Whitwort';
-
-function waitForText(page: Page, text: string) {
-  return page.getByText(text).filter({visible: true}).first().waitFor();
-}
-
-async function openSettingsRow(page: Page, name: string | RegExp) {
-  await page.getByRole('tab', {name: 'Settings'}).click();
-  await pressButton(page, name);
-}
 
 async function completeFirstLaunch(page: Page) {
   await page.getByRole('textbox').fill('Sam');

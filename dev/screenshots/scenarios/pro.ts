@@ -5,17 +5,8 @@ import {
 import {pressButton} from '../../../test/support/browser/gestures';
 import {createUpDownCounter} from '../../../test/support/counterBuilders';
 import {createTestDevice, setPro} from '../../../test/support/testDevice';
-import type {ScenarioPhone, Scenarios} from '../scenario';
-
-async function openFromSettings(phone: ScenarioPhone, name: string | RegExp) {
-  await phone.page.getByRole('tab', {name: 'Settings'}).click();
-  await pressButton(phone.page, name);
-}
-
-async function captureText(phone: ScenarioPhone, text: string, name: string) {
-  await phone.page.getByText(text).last().waitFor();
-  await phone.capture(name);
-}
+import type {Scenarios} from '../scenario';
+import {captureAfterText, openSettingsRow} from '../scenarioSteps';
 
 export default {
   async limit(openPhone) {
@@ -27,7 +18,7 @@ export default {
     await pressButton(phone.page, 'New counter');
     await phone.page.getByRole('textbox', {name: 'Name'}).fill('Eleventh');
     await pressButton(phone.page, 'Save');
-    await captureText(phone, 'Unlock for', 'limit');
+    await captureAfterText(phone, 'Unlock for', 'limit');
   },
 
   async purchase(openPhone) {
@@ -35,8 +26,8 @@ export default {
       device: await createTestDevice(),
       setUp: ({billing}) => (billing.isAvailable = false),
     });
-    await openFromSettings(phone, /^Countalong Pro/);
-    await captureText(phone, "Can't reach the store", 'store-unavailable');
+    await openSettingsRow(phone.page, /^Countalong Pro/);
+    await captureAfterText(phone, "Can't reach the store", 'store-unavailable');
 
     await phone.control(({billing}) => {
       billing.isAvailable = true;
@@ -44,43 +35,43 @@ export default {
     });
     await pressButton(phone.page, 'Try again');
     await pressButton(phone.page, /^Unlock for/);
-    await captureText(phone, "didn't go through", 'failed');
+    await captureAfterText(phone, "didn't go through", 'failed');
 
     await phone.control(({billing}) => (billing.purchaseStatus = 'pending'));
     await pressButton(phone.page, /^Unlock for/);
-    await captureText(phone, 'waiting for approval', 'pending');
+    await captureAfterText(phone, 'waiting for approval', 'pending');
 
     await pressButton(phone.page, 'Restore purchase');
-    await captureText(phone, 'Nothing to restore', 'nothing-to-restore');
+    await captureAfterText(phone, 'Nothing to restore', 'nothing-to-restore');
 
     await phone.control(({billing}) => (billing.purchaseStatus = 'purchased'));
     await pressButton(phone.page, /^Unlock for/);
-    await captureText(phone, 'Pro is yours', 'unlocked');
+    await captureAfterText(phone, 'Pro is yours', 'unlocked');
     await pressButton(phone.page, 'Done');
-    await captureText(phone, 'Unlocked. Thank you!', 'settings-card');
+    await captureAfterText(phone, 'Unlocked. Thank you!', 'settings-card');
   },
 
   async apiKeys(openPhone) {
     const device = await createTestDevice({isPro: true});
     const phone = await openPhone({device});
-    await openFromSettings(phone, 'API keys');
-    await captureText(phone, 'No API keys yet', 'keys-empty');
+    await openSettingsRow(phone.page, 'API keys');
+    await captureAfterText(phone, 'No API keys yet', 'keys-empty');
 
     await pressButton(phone.page, 'New key');
     await phone.page.getByRole('textbox', {name: 'Label'}).fill('Door sensor');
     await phone.capture('key-label');
     await pressButton(phone.page, 'Create key');
-    await captureText(phone, 'Your new key', 'key-created');
+    await captureAfterText(phone, 'Your new key', 'key-created');
     await pressButton(phone.page, 'Done');
     await pressButton(phone.page, 'Close anyway');
 
     const label = 'W'.repeat(MAX_API_KEY_LABEL_LENGTH);
     await device.callFunction('createApiKey', {label});
-    await captureText(phone, label, 'keys');
+    await captureAfterText(phone, label, 'keys');
     await setPro(device.deviceId, false);
-    await captureText(phone, 'These keys are paused', 'keys-paused');
+    await captureAfterText(phone, 'These keys are paused', 'keys-paused');
     await pressButton(phone.page, 'Revoke Door sensor');
-    await captureText(phone, 'Keep it', 'key-revoke');
+    await captureAfterText(phone, 'Keep it', 'key-revoke');
   },
 
   async apiKeysOffline(openPhone) {
@@ -88,8 +79,8 @@ export default {
       device: await createTestDevice(),
       isOffline: true,
     });
-    await openFromSettings(phone, 'API keys');
-    await captureText(phone, 'Your keys appear here', 'keys-offline');
+    await openSettingsRow(phone.page, 'API keys');
+    await captureAfterText(phone, 'Your keys appear here', 'keys-offline');
   },
 
   async apiSheet(openPhone) {
@@ -99,6 +90,6 @@ export default {
     await pressButton(phone.page, /^Push-ups/);
     await pressButton(phone.page, 'More');
     await phone.page.getByText('API details').click();
-    await captureText(phone, 'Counter ID', 'api-sheet');
+    await captureAfterText(phone, 'Counter ID', 'api-sheet');
   },
 } satisfies Scenarios;

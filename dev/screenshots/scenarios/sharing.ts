@@ -6,18 +6,10 @@ import {
 } from '../../../test/support/counterBuilders';
 import {pressButton} from '../../../test/support/browser/gestures';
 import {createTestDevice} from '../../../test/support/testDevice';
-import type {ScenarioPhone, Scenarios} from '../scenario';
+import type {Scenarios} from '../scenario';
+import {captureAfterText} from '../scenarioSteps';
 
 const LONGEST_NAME = 'Maximiliane Wolfeschlegelstein';
-
-async function captureAfter(
-  phone: ScenarioPhone,
-  text: string | RegExp,
-  name: string,
-) {
-  await phone.page.getByText(text).last().waitFor();
-  await phone.capture(name);
-}
 
 async function createWedding() {
   const [mia, jon] = await Promise.all([
@@ -47,14 +39,14 @@ export default {
       initialUrl: `countalong://counter/${counterId}`,
     });
     await pressButton(phone.page, 'Share');
-    await captureAfter(phone, /^Works until/, 'share');
+    await captureAfterText(phone, /^Works until/, 'share');
     await pressButton(phone.page, 'Revoke this link');
-    await captureAfter(phone, 'Revoke this link?', 'share-revoke');
+    await captureAfterText(phone, 'Revoke this link?', 'share-revoke');
     await pressButton(phone.page, 'Revoke link');
-    await captureAfter(phone, 'Create a new link', 'share-revoked');
+    await captureAfterText(phone, 'Create a new link', 'share-revoked');
     await phone.control(({connectivity}) => connectivity.setConnected(false));
     await pressButton(phone.page, 'Create a new link');
-    await captureAfter(phone, 'Try again', 'share-offline');
+    await captureAfterText(phone, 'Try again', 'share-offline');
   },
 
   async members(openPhone) {
@@ -78,15 +70,15 @@ export default {
       initialUrl: `countalong://counter/${counterId}`,
     });
     await pressButton(phone.page, 'Share');
-    await captureAfter(phone, /^Works until/, 'share-full');
+    await captureAfterText(phone, /^Works until/, 'share-full');
     await phone.page
       .getByRole('button', {name: /Viewer$/})
       .scrollIntoViewIfNeeded();
     await phone.capture('members');
     await pressButton(phone.page, /, Editor$/);
-    await captureAfter(phone, 'Make owner', 'member-menu');
+    await captureAfterText(phone, 'Make owner', 'member-menu');
     await pressButton(phone.page, 'Make owner');
-    await captureAfter(phone, 'Transfer ownership', 'member-transfer');
+    await captureAfterText(phone, 'Transfer ownership', 'member-transfer');
   },
 
   async invite(openPhone) {
@@ -95,20 +87,24 @@ export default {
       device: await createTestDevice(),
       initialUrl: link,
     });
-    await captureAfter(phone, 'Mia invited you', 'invite');
+    await captureAfterText(phone, 'Mia invited you', 'invite');
     await addMember(mia, counterId, await createTestDevice());
     await pressButton(phone.page, 'Join');
-    await captureAfter(phone, 'This counter is full', 'invite-full');
-    await captureAfter(
+    await captureAfterText(phone, 'This counter is full', 'invite-full');
+    await captureAfterText(
       await openPhone({device: jon, initialUrl: link}),
       'Open counter',
       'invite-member',
     );
     await phone.restart({isOffline: true});
-    await captureAfter(phone, 'Your invite is waiting', 'invite-offline');
+    await captureAfterText(phone, 'Your invite is waiting', 'invite-offline');
     await mia.callFunction('revokeInvite', {token});
     await phone.restart();
-    await captureAfter(phone, 'Invite expired or revoked', 'invite-revoked');
+    await captureAfterText(
+      phone,
+      'Invite expired or revoked',
+      'invite-revoked',
+    );
   },
 
   async join(openPhone) {
@@ -121,7 +117,11 @@ export default {
     ] as const) {
       const phone = await openPhone({device, cameraStatus});
       await phone.page.getByRole('tab', {name: 'Join'}).click();
-      await captureAfter(phone, 'Paste from clipboard', `join-${cameraStatus}`);
+      await captureAfterText(
+        phone,
+        'Paste from clipboard',
+        `join-${cameraStatus}`,
+      );
     }
   },
 
@@ -130,7 +130,7 @@ export default {
     await phone.page.getByRole('tab', {name: 'Join'}).click();
     await phone.page.getByLabel('Or use an invite link').fill('hello');
     await pressButton(phone.page, 'Open invite');
-    await captureAfter(phone, /whole link/, 'join-invalid');
+    await captureAfterText(phone, /whole link/, 'join-invalid');
   },
 
   async reminders(openPhone) {
@@ -143,13 +143,13 @@ export default {
     await phone.capture('reminders');
     await pressButton(phone.page, 'Another time before');
     await pressButton(phone.page, 'Add reminder');
-    await captureAfter(phone, 'Enter a number', 'reminders-custom');
+    await captureAfterText(phone, 'Enter a number', 'reminders-custom');
     const deniedPhone = await openPhone({
       device: jon,
       initialUrl,
       notificationPermission: 'denied',
     });
     await pressButton(deniedPhone.page, /^Remind me/);
-    await captureAfter(deniedPhone, 'Open settings', 'reminders-denied');
+    await captureAfterText(deniedPhone, 'Open settings', 'reminders-denied');
   },
 } satisfies Scenarios;

@@ -1,5 +1,4 @@
 import {MAX_COUNTER_NAME_LENGTH, MAX_VALUE} from '../../../lib/Domain/limits';
-import {pressButton} from '../../../test/support/browser/gestures';
 import {
   createCountdown,
   createDaysSinceCounter,
@@ -10,10 +9,10 @@ import {
 import {createTestDevice, setPro} from '../../../test/support/testDevice';
 import {createSampleCounters} from '../../seed/sampleCounters';
 import type {ScenarioPhone, Scenarios} from '../scenario';
+import {openSettingsRow} from '../scenarioSteps';
 
 async function openWidgetHelp({page}: ScenarioPhone) {
-  await page.getByRole('tab', {name: 'Settings'}).click();
-  await pressButton(page, 'Widgets and shortcuts');
+  await openSettingsRow(page, 'Widgets and shortcuts');
   await page.getByText('Add a widget', {exact: true}).waitFor();
 }
 

@@ -1,13 +1,15 @@
 import type {BrowserPhone} from '../../support/browser/browserPhone';
-import {pressButton} from '../../support/browser/gestures';
+import {
+  pressButton,
+  selectTab,
+  waitForText,
+} from '../../support/browser/gestures';
 import {
   buyPro,
   copyInviteLink,
   fillField,
   installApp,
   installAppFromInvite,
-  selectTab,
-  waitForText,
   waitForValue,
 } from './journeySteps';
 

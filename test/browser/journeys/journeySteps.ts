@@ -5,15 +5,11 @@ import {
   type BrowserPhone,
   type BrowserPhoneOptions,
 } from '../../support/browser/browserPhone';
-import {pressButton} from '../../support/browser/gestures';
-
-export function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  return page.getByText(text).filter({visible: true}).first().waitFor();
-}
-
-export function selectTab(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('tab', {name, exact: true}).click();
-}
+import {
+  pressButton,
+  selectTab,
+  waitForText,
+} from '../../support/browser/gestures';
 
 export function fillField(
   page: Page,
@@ -45,7 +41,7 @@ export function writeClipboard(
   return phone.control(({clipboard}, value) => clipboard.setText(value), text);
 }
 
-export async function enterDisplayName(
+async function enterDisplayName(
   page: Page,
   displayName: string,
 ): Promise<void> {

@@ -1,12 +1,11 @@
 import {API_KEY_PLACEHOLDER} from '../../../lib/Helpers/curlHelper';
-import {pressButton} from '../../support/browser/gestures';
+import {pressButton, waitForText} from '../../support/browser/gestures';
 import {runCurlCommand} from '../../support/shellCommand';
 import {
   buyPro,
   fillField,
   installApp,
   readClipboard,
-  waitForText,
   waitForValue,
 } from './journeySteps';
 

@@ -1,5 +1,5 @@
 import type {BrowserPhone} from '../../support/browser/browserPhone';
-import {pressButton} from '../../support/browser/gestures';
+import {pressButton, waitForText} from '../../support/browser/gestures';
 import {waitUntil} from '../../support/waitUntil';
 import {
   buyPro,
@@ -8,7 +8,6 @@ import {
   installApp,
   installAppFromInvite,
   pickDateTime,
-  waitForText,
   writeClipboard,
 } from './journeySteps';
 

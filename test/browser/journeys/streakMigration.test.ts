@@ -1,13 +1,15 @@
 import {openBrowserPhone} from '../../support/browser/browserPhone';
-import {pressButton} from '../../support/browser/gestures';
+import {
+  pressButton,
+  selectTab,
+  waitForText,
+} from '../../support/browser/gestures';
 import {getLocalDate} from '../../support/counterBuilders';
 import {
   fillField,
   installApp,
   pickDateTime,
   readClipboard,
-  selectTab,
-  waitForText,
 } from './journeySteps';
 
 // The streak gains a day if the journey runs across midnight.

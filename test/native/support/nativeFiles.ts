@@ -1,8 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
 import {XMLParser} from 'fast-xml-parser';
+import {resolveFromRoot} from '../../../dev/paths';
 
-export const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
 export const ANDROID_MAIN = 'android/app/src/main';
 export const KOTLIN_ROOT = `${ANDROID_MAIN}/java/com/countalong/app`;
 export const IOS_SOURCE_DIRECTORIES = [
@@ -13,13 +12,13 @@ export const IOS_SOURCE_DIRECTORIES = [
 
 /** Every path in this module is relative to the repository root. */
 export function readText(filePath: string): string {
-  return readFileSync(path.join(REPOSITORY_ROOT, filePath), 'utf8');
+  return readFileSync(resolveFromRoot(filePath), 'utf8');
 }
 
 export function listFiles(directories: string[], pattern: RegExp): string[] {
   return directories
     .flatMap(directory =>
-      readdirSync(path.join(REPOSITORY_ROOT, directory), {
+      readdirSync(resolveFromRoot(directory), {
         recursive: true,
         encoding: 'utf8',
       }).map(name => `${directory}/${name}`),

@@ -4,6 +4,14 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', {name, exact: true}).click();
 }
 
+export function selectTab(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('tab', {name, exact: true}).click();
+}
+
+export function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  return page.getByText(text).filter({visible: true}).first().waitFor();
+}
+
 /** Presses the centre of `element`, moves by the given distances in points, and releases. */
 export async function dragElement(
   element: Locator,
