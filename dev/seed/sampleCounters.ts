@@ -11,7 +11,7 @@ import {
   createCountdown,
   createDaysSinceCounter,
   createUpDownCounter,
-  getLocalDate,
+  getRelativeDate,
   TEST_TIME_ZONE,
 } from '../../test/support/counterBuilders';
 import {createGroup} from '../../test/support/groupBuilders';
@@ -46,7 +46,7 @@ async function createOwnedCounters(owner: TestDevice, timeZone: string) {
       name: "Mia & Jon's wedding",
       icon: 'heart',
       background: 'waves',
-      targetLocalDateTime: `${getLocalDate({days: 42}, timeZone)}T16:00`,
+      targetLocalDateTime: `${getRelativeDate({days: 42}, timeZone)}T16:00`,
       timeZone,
     }),
     guests: await createUpDownCounter(owner, {
@@ -68,7 +68,7 @@ async function createOwnedCounters(owner: TestDevice, timeZone: string) {
       name: 'Smoke-free',
       icon: 'seedling',
       background: 'mountains',
-      startAt: getLocalDate({days: -87}, timeZone),
+      startAt: getRelativeDate({days: -87}, timeZone),
       timeZone,
       groupId: personalId,
     }),
@@ -77,7 +77,7 @@ async function createOwnedCounters(owner: TestDevice, timeZone: string) {
       colour: 'teal',
       icon: 'plane',
       background: 'city',
-      targetLocalDateTime: `${getLocalDate({days: 95}, timeZone)}T12:30`,
+      targetLocalDateTime: `${getRelativeDate({days: 95}, timeZone)}T12:30`,
       timeZone: 'Europe/Lisbon',
       groupId: personalId,
     }),

@@ -42,7 +42,7 @@ async function openApiSheet() {
   fireEvent.press(await phone.screen.findByText('API details'));
 }
 
-it('acceptance check 11: a POSTed delta updates the app, with source "api"', async () => {
+test('acceptance check 11: a POSTed delta updates the app, with source "api"', async () => {
   const counterId = await createUpDownCounter(device, {startValue: 41});
   await openApiKeys();
   const apiKey = await createAndCopyKey();
@@ -61,7 +61,7 @@ it('acceptance check 11: a POSTed delta updates the app, with source "api"', asy
 });
 
 describe('the API keys screen', () => {
-  it('lists a new key by label and prefix, and no longer shows it whole', async () => {
+  test('lists a new key by label and prefix, and no longer shows it whole', async () => {
     await openApiKeys();
 
     const apiKey = await createAndCopyKey();
@@ -73,7 +73,7 @@ describe('the API keys screen', () => {
     await waitUntil(() => phone.screen.queryByText(apiKey) === null);
   });
 
-  it('asks before closing a key that was not copied', async () => {
+  test('asks before closing a key that was not copied', async () => {
     await openApiKeys();
     await submitLabel('Door sensor');
 
@@ -84,7 +84,7 @@ describe('the API keys screen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('offers a command that works with the new key', async () => {
+  test('offers a command that works with the new key', async () => {
     await openApiKeys();
     await submitLabel('Door sensor');
 
@@ -96,7 +96,7 @@ describe('the API keys screen', () => {
     });
   });
 
-  it('refuses a blank label beside the field', async () => {
+  test('refuses a blank label beside the field', async () => {
     await openApiKeys();
 
     await submitLabel('  ');
@@ -104,7 +104,7 @@ describe('the API keys screen', () => {
     expect(await phone.screen.findByText('Enter a name')).toBeOnTheScreen();
   });
 
-  it('keeps the label when the phone is offline', async () => {
+  test('keeps the label when the phone is offline', async () => {
     await openApiKeys();
     phone.goOffline();
 
@@ -114,7 +114,7 @@ describe('the API keys screen', () => {
     expect(phone.screen.getByDisplayValue('Door sensor')).toBeOnTheScreen();
   });
 
-  it('revokes a key after confirmation', async () => {
+  test('revokes a key after confirmation', async () => {
     const {sendRequest} = await createApiClient(device);
     await openApiKeys();
 
@@ -125,7 +125,7 @@ describe('the API keys screen', () => {
     expect((await sendRequest('GET', '/v1/counters')).status).toBe(401);
   });
 
-  it('hides phone keys', async () => {
+  test('hides phone keys', async () => {
     await createApiClient(device, 'phone');
 
     await openApiKeys();
@@ -133,7 +133,7 @@ describe('the API keys screen', () => {
     expect(await phone.screen.findByText('No API keys yet')).toBeOnTheScreen();
   });
 
-  it('says that keys are paused after Pro has ended', async () => {
+  test('says that keys are paused after Pro has ended', async () => {
     await createApiClient(device);
     await openApiKeys();
 
@@ -144,7 +144,7 @@ describe('the API keys screen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('opens the Pro prompt on the free plan, then continues with the label', async () => {
+  test('opens the Pro prompt on the free plan, then continues with the label', async () => {
     device = await createTestDevice();
     await openApiKeys(/free counters used/);
     await pressControl(phone, 'New key');
@@ -157,7 +157,7 @@ describe('the API keys screen', () => {
 });
 
 describe("a counter's API details", () => {
-  it('copies the counter ID', async () => {
+  test('copies the counter ID', async () => {
     const counterId = await createUpDownCounter(device);
     await openApiSheet();
 
@@ -174,14 +174,14 @@ describe("a counter's API details", () => {
     );
   }
 
-  it("copies a command that adds the counter's step", async () => {
+  test("copies a command that adds the counter's step", async () => {
     await createUpDownCounter(device, {step: 5});
     await openApiSheet();
 
     expect(await runCopiedCommand()).toMatchObject({value: 5});
   });
 
-  it('copies a command that resets the counter', async () => {
+  test('copies a command that resets the counter', async () => {
     await createUpDownCounter(device);
     await openApiSheet();
 
@@ -190,7 +190,7 @@ describe("a counter's API details", () => {
     expect(await runCopiedCommand()).toEqual({value: 0, version: 1});
   });
 
-  it('gives a viewer a command that only reads', async () => {
+  test('gives a viewer a command that only reads', async () => {
     const owner = await createTestDevice();
     await addMember(owner, await createUpDownCounter(owner), device, 'viewer');
     await openApiSheet();

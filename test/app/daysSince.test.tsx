@@ -4,7 +4,7 @@ import {readCounter, readDocument} from '../support/admin';
 import {
   addMember,
   createDaysSinceCounter,
-  getLocalDate,
+  getRelativeDate,
 } from '../support/counterBuilders';
 import {
   pressControl,
@@ -68,7 +68,7 @@ test('a backdated reset starts the new streak on the picked day', async () => {
   await pressControl(phone, 'Reset streak');
   await pressControl(phone, 'Start again from, Today');
   await waitUntil(() => phone.dateTimePicker.openProps);
-  phone.dateTimePicker.confirmValue(getLocalDate({days: -3}));
+  phone.dateTimePicker.confirmValue(getRelativeDate({days: -3}));
   await phone.screen.findByText(/This streak ends at 9 days/);
 
   await pressControl(phone, 'Reset');
@@ -114,7 +114,7 @@ test('the day count advances when the app resumes after midnight', async () => {
 
 test('the track and the tiles lead to the next milestone', async () => {
   const {phone} = await renderDaysSinceCounter({
-    startAt: getLocalDate({days: -87}),
+    startAt: getRelativeDate({days: -87}),
   });
 
   expect(phone.screen.getByLabelText('30 days, reached')).toBeOnTheScreen();

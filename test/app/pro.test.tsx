@@ -44,14 +44,14 @@ describe('at the free counter limit', () => {
     await pressControl(phone, 'Save');
   });
 
-  it('acceptance check 10: creating another counter opens the Pro prompt', async () => {
+  test('acceptance check 10: creating another counter opens the Pro prompt', async () => {
     expect(
       await phone.screen.findByText("You've used all 10 free counters."),
     ).toBeOnTheScreen();
     expect(await readCounters()).toHaveLength(FREE_COUNTER_LIMIT);
   });
 
-  it('creates and opens the counter after the purchase', async () => {
+  test('creates and opens the counter after the purchase', async () => {
     await pressControl(phone, UNLOCK_LABEL);
 
     expect(await phone.screen.findByText('Activity')).toBeOnTheScreen();
@@ -60,14 +60,14 @@ describe('at the free counter limit', () => {
     );
   });
 
-  it('returns to the filled form when the prompt is closed', async () => {
+  test('returns to the filled form when the prompt is closed', async () => {
     await pressControl(phone, 'Close');
 
     expect(await phone.screen.findByDisplayValue('Eleventh')).toBeOnTheScreen();
   });
 });
 
-it('shows the number of free counters used in Settings', async () => {
+test('shows the number of free counters used in Settings', async () => {
   await createUpDownCounter(device);
   phone = await renderApp({device});
 
@@ -79,7 +79,7 @@ it('shows the number of free counters used in Settings', async () => {
 });
 
 describe('buying', () => {
-  it("shows the store's price", async () => {
+  test("shows the store's price", async () => {
     await openProScreen(({billing}) => (billing.displayPrice = '8,99 €'));
 
     expect(
@@ -87,7 +87,7 @@ describe('buying', () => {
     ).toBeOnTheScreen();
   });
 
-  it('unlocks Pro and finishes the transaction', async () => {
+  test('unlocks Pro and finishes the transaction', async () => {
     await openProScreen();
 
     await pressControl(phone, UNLOCK_LABEL);
@@ -98,7 +98,7 @@ describe('buying', () => {
     await waitUntil(() => phone.billing.finishCount > 0);
   });
 
-  it('shows no notice after a cancelled purchase', async () => {
+  test('shows no notice after a cancelled purchase', async () => {
     const cancelPurchase = jest.fn(async () => 'cancelled' as const);
     await openProScreen(
       ({billing}) => (billing.getPurchaseStatus = cancelPurchase),
@@ -111,7 +111,7 @@ describe('buying', () => {
     expect(phone.screen.queryByText(/payment|purchase is/)).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['failed', /The payment didn't go through/],
     ['pending', /waiting for approval/],
   ] as const)(
@@ -126,7 +126,7 @@ describe('buying', () => {
     },
   );
 
-  it('loads the price on "Try again" after the store was unavailable', async () => {
+  test('loads the price on "Try again" after the store was unavailable', async () => {
     await openProScreen(({billing}) => (billing.isAvailable = false));
     await phone.screen.findByText(/Can't reach the store/);
     phone.billing.isAvailable = true;
@@ -136,7 +136,7 @@ describe('buying', () => {
     expect(await phone.screen.findByText(UNLOCK_LABEL)).toBeOnTheScreen();
   });
 
-  it('takes no payment while offline', async () => {
+  test('takes no payment while offline', async () => {
     await openProScreen();
     await phone.screen.findByText(UNLOCK_LABEL);
     phone.goOffline();
@@ -151,7 +151,7 @@ describe('buying', () => {
 });
 
 describe('purchase recovery', () => {
-  it('completes an unverified purchase on the next launch', async () => {
+  test('completes an unverified purchase on the next launch', async () => {
     await openProScreen();
     const stopDropping = phone.network.dropRequests('verifyPurchase');
     await pressControl(phone, UNLOCK_LABEL);
@@ -164,7 +164,7 @@ describe('purchase recovery', () => {
     expect(await readIsPro()).toBe(true);
   });
 
-  it('completes a pending purchase when the app returns to the foreground', async () => {
+  test('completes a pending purchase when the app returns to the foreground', async () => {
     await openProScreen(({billing}) => (billing.purchaseStatus = 'pending'));
     await pressControl(phone, UNLOCK_LABEL);
     await phone.screen.findByText(/waiting for approval/);
@@ -179,7 +179,7 @@ describe('purchase recovery', () => {
 });
 
 describe('restoring', () => {
-  it('says when there is nothing to restore', async () => {
+  test('says when there is nothing to restore', async () => {
     await openProScreen();
 
     await pressControl(phone, 'Restore purchase');
@@ -189,7 +189,7 @@ describe('restoring', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says when the purchase was refunded', async () => {
+  test('says when the purchase was refunded', async () => {
     await openProScreen(
       ({billing}) => (billing.ownedReceipt = createTestReceipt('refunded')),
     );
@@ -211,7 +211,7 @@ describe('restoring', () => {
       await openProScreen(({billing}) => (billing.ownedReceipt = receipt));
     });
 
-    it('does not move it on launch or with Unlock', async () => {
+    test('does not move it on launch or with Unlock', async () => {
       await pressControl(phone, UNLOCK_LABEL);
 
       expect(
@@ -220,7 +220,7 @@ describe('restoring', () => {
       expect(await readIsPro(holder)).toBe(true);
     });
 
-    it('moves it with Restore', async () => {
+    test('moves it with Restore', async () => {
       await pressControl(phone, 'Restore purchase');
 
       expect(

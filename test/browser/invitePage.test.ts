@@ -75,7 +75,7 @@ function readCard(page: Page): Promise<string> {
     .then(text => text.replace(/\s+/g, ' '));
 }
 
-it('shows the owner, the role and the value of an up/down counter', async () => {
+test('shows the owner, the role and the value of an up/down counter', async () => {
   const {page} = await openInvite(
     await createUpDownCounter(owner, {startValue: 1204}),
   );
@@ -87,7 +87,7 @@ it('shows the owner, the role and the value of an up/down counter', async () => 
   expect(await readCard(page)).toContain('Push-ups 1,204');
 });
 
-it("shows a streak's start date", async () => {
+test("shows a streak's start date", async () => {
   const {page} = await openInvite(
     await createDaysSinceCounter(owner, {startAt: '2020-01-02'}),
   );
@@ -95,7 +95,7 @@ it("shows a streak's start date", async () => {
   expect(await readCard(page)).toMatch(/[\d,]+ days Since Jan 2, 2020/);
 });
 
-it('opens the app through its URL scheme', async () => {
+test('opens the app through its URL scheme', async () => {
   const {page, token} = await openInvite(await createCountdown(owner));
 
   const link = page.getByRole('link', {name: 'Open in Countalong'});
@@ -103,7 +103,7 @@ it('opens the app through its URL scheme', async () => {
   expect(await link.getAttribute('href')).toBe(`countalong://join#${token}`);
 });
 
-it('sends the token in one POST body, and nothing to another origin', async () => {
+test('sends the token in one POST body, and nothing to another origin', async () => {
   const page = await createPage();
   const requests: Request[] = [];
   page.on('request', request => requests.push(request));
@@ -123,7 +123,7 @@ it('sends the token in one POST body, and nothing to another origin', async () =
   ]);
 });
 
-it('shows names that hold markup as text', async () => {
+test('shows names that hold markup as text', async () => {
   const name = '<img src=x onerror=alert(1)>';
   await owner.callFunction('updateDisplayName', {displayName: name});
 
@@ -133,7 +133,7 @@ it('shows names that hold markup as text', async () => {
   expect(await page.locator('img').count()).toBe(0);
 });
 
-it('ticks to "Event passed" by the server\'s clock, whatever the browser\'s says', async () => {
+test('ticks to "Event passed" by the server\'s clock, whatever the browser\'s says', async () => {
   const page = await createPage();
   await page.clock.install({time: 0});
   await page.clock.pauseAt(60_000);
@@ -151,7 +151,7 @@ it('ticks to "Event passed" by the server\'s clock, whatever the browser\'s says
   expect(await readCard(page)).toContain('Event passed');
 });
 
-it("shows the visitor's time and the event's local time", async () => {
+test("shows the visitor's time and the event's local time", async () => {
   const page = await createPage({timezoneId: 'Asia/Tokyo'});
 
   await openInvite(
@@ -164,7 +164,7 @@ it("shows the visitor's time and the event's local time", async () => {
   );
 });
 
-it('downloads the event with "Add to calendar"', async () => {
+test('downloads the event with "Add to calendar"', async () => {
   const {page} = await openInvite(await createCountdown(owner, EVENT));
 
   const [download] = await Promise.all([
@@ -180,7 +180,7 @@ it('downloads the event with "Add to calendar"', async () => {
   expect(event.startDate.toJSDate().getTime()).toBe(EVENT_AT);
 });
 
-it.each([
+test.each([
   ['App Store', 'https://apps.apple.com/app/id1234567890'],
   [
     'Google Play',
@@ -201,7 +201,7 @@ it.each([
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(link);
 });
 
-it('shows the link as a QR code on a computer', async () => {
+test('shows the link as a QR code on a computer', async () => {
   const page = await createPage({
     viewport: {width: 1280, height: 900},
     deviceScaleFactor: 2,
@@ -217,7 +217,7 @@ it('shows the link as a QR code on a computer', async () => {
   );
 });
 
-it('says that a counter is full', async () => {
+test('says that a counter is full', async () => {
   const counterId = await createCountdown(owner);
   await addMember(owner, counterId, await createTestDevice());
   await addMember(owner, counterId, await createTestDevice());
@@ -227,7 +227,7 @@ it('says that a counter is full', async () => {
   expect(await page.getByText('This counter is full').isVisible()).toBe(true);
 });
 
-it('shows "Invite expired or revoked" for a revoked link', async () => {
+test('shows "Invite expired or revoked" for a revoked link', async () => {
   const {token, link} = await createInvite(await createCountdown(owner));
   await owner.callFunction('revokeInvite', {token});
   const page = await createPage();
@@ -240,7 +240,7 @@ it('shows "Invite expired or revoked" for a revoked link', async () => {
   expect(await page.content()).not.toContain('Wedding');
 });
 
-it('says that a link without its whole token is incomplete', async () => {
+test('says that a link without its whole token is incomplete', async () => {
   const page = await createPage();
 
   await page.goto(`${linkOrigin}/join#abc`);
@@ -250,7 +250,7 @@ it('says that a link without its whole token is incomplete', async () => {
   );
 });
 
-it('accepts a link with a slash before the token', async () => {
+test('accepts a link with a slash before the token', async () => {
   const {token} = await createInvite(await createCountdown(owner));
   const page = await createPage();
 
@@ -261,7 +261,7 @@ it('accepts a link with a slash before the token', async () => {
   );
 });
 
-it('loads the invite with "Try again" after a failed request', async () => {
+test('loads the invite with "Try again" after a failed request', async () => {
   const {link} = await createInvite(await createCountdown(owner));
   const page = await createPage();
   await page.route('**/invite-preview', route => route.abort(), {times: 1});
@@ -274,7 +274,7 @@ it('loads the invite with "Try again" after a failed request', async () => {
   );
 });
 
-it('fits the longest name and value in 320 px', async () => {
+test('fits the longest name and value in 320 px', async () => {
   const {page} = await openInvite(
     await createUpDownCounter(owner, {
       name: 'W'.repeat(60),
@@ -292,7 +292,7 @@ it('fits the longest name and value in 320 px', async () => {
   expect(overflowingCount).toBe(0);
 });
 
-it.each(['light', 'dark'] as const)(
+test.each(['light', 'dark'] as const)(
   'has no accessibility violation in %s mode',
   async colorScheme => {
     const page = await createPage({colorScheme, bypassCSP: true});

@@ -16,7 +16,7 @@ import {
 } from '../support/timeOracle';
 
 describe('getLocalDateTime', () => {
-  it('agrees with Intl across zones and offset changes', () => {
+  test('agrees with Intl across zones and offset changes', () => {
     fc.assert(
       fc.property(zonedTimeArbitrary, ({instantMs, timeZone}) => {
         expect(getLocalDateTime(instantMs, timeZone)).toBe(
@@ -29,7 +29,7 @@ describe('getLocalDateTime', () => {
 });
 
 describe('getInstant', () => {
-  it('agrees with a search of all offsets across zones and offset changes', () => {
+  test('agrees with a search of all offsets across zones and offset changes', () => {
     fc.assert(
       fc.property(zonedTimeArbitrary, ({localDateTime, timeZone}) => {
         expect(getInstant(localDateTime, timeZone)).toBe(
@@ -40,7 +40,7 @@ describe('getInstant', () => {
     );
   });
 
-  it.each([
+  test.each([
     [
       'a half-hour gap',
       '2027-10-03T02:15',
@@ -73,7 +73,7 @@ describe('getInstant', () => {
 describe('a phone whose zone database lacks Europe/Kyiv', () => {
   afterEach(() => jest.restoreAllMocks());
 
-  it('reads times with the former name', () => {
+  test('reads times with the former name', () => {
     jest
       .spyOn(IANAZone, 'isValidZone')
       .mockImplementation(name => name !== 'Europe/Kyiv');
@@ -85,7 +85,7 @@ describe('a phone whose zone database lacks Europe/Kyiv', () => {
 });
 
 describe('getStartOfDay', () => {
-  it('returns 01:00 on a date without a midnight', () => {
+  test('returns 01:00 on a date without a midnight', () => {
     const startMs = getStartOfDay('2024-09-08', 'America/Santiago');
 
     expect(readWallClock(startMs, 'America/Santiago')).toBe('2024-09-08T01:00');
@@ -95,7 +95,7 @@ describe('getStartOfDay', () => {
 describe('addToDate', () => {
   const countArbitrary = fc.integer({min: -40, max: 40});
 
-  it('agrees with luxon', () => {
+  test('agrees with luxon', () => {
     const offsetArbitrary = fc.record(
       {
         days: countArbitrary,
@@ -115,7 +115,7 @@ describe('addToDate', () => {
     );
   });
 
-  it('is inverted by countDaysBetween', () => {
+  test('is inverted by countDaysBetween', () => {
     fc.assert(
       fc.property(dateArbitrary, countArbitrary, (date, days) => {
         expect(countDaysBetween(date, addToDate(date, {days}))).toBe(days);

@@ -21,7 +21,7 @@ function listStartTimes(schedule: Schedule, count: number) {
 }
 
 describe('buildCalendarFile', () => {
-  it.each([
+  test.each([
     ['Europe/Rome', '2027-06-12T13:00:00Z'],
     ['America/St_Johns', '2027-06-12T17:30:00Z'],
     ['Asia/Kathmandu', '2027-06-12T09:15:00Z'],
@@ -32,13 +32,13 @@ describe('buildCalendarFile', () => {
     expect(startDate.toUnixTime() * 1000).toBe(Date.parse(expected));
   });
 
-  it('names the zone of a timed event', () => {
+  test('names the zone of a timed event', () => {
     const {startDate} = parseEvent(buildFile(createSchedule()));
 
     expect(startDate.zone.tzid).toBe('Europe/Rome');
   });
 
-  it('writes an all-day event as one date without a zone', () => {
+  test('writes an all-day event as one date without a zone', () => {
     const event = parseEvent(
       buildFile(
         createSchedule({
@@ -54,11 +54,11 @@ describe('buildCalendarFile', () => {
     ]);
   });
 
-  it('writes no rule for a single event', () => {
+  test('writes no rule for a single event', () => {
     expect(parseEvent(buildFile(createSchedule())).isRecurring()).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['weekly', '2027-03-05T18:00', 'America/Los_Angeles', 500],
     ['weekly', '2027-01-17T10:00', 'Africa/Casablanca', 200],
     ['weekly', '2027-01-17T10:00', 'Australia/Lord_Howe', 200],
@@ -85,7 +85,7 @@ describe('buildCalendarFile', () => {
     },
   );
 
-  it('starts a past 29 February birthday at its next occurrence', () => {
+  test('starts a past 29 February birthday at its next occurrence', () => {
     const schedule = createSchedule({
       targetLocalDateTime: '1996-02-29T00:00',
       isAllDay: true,
@@ -99,7 +99,7 @@ describe('buildCalendarFile', () => {
     ]);
   });
 
-  it('keeps the 30th when exported in February', () => {
+  test('keeps the 30th when exported in February', () => {
     const schedule = createSchedule({
       targetLocalDateTime: '2027-01-30T00:00',
       isAllDay: true,
@@ -115,7 +115,7 @@ describe('buildCalendarFile', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     'Mia, Jon; and a \\n backslash',
     'Party\nEND:VEVENT\nBEGIN:VEVENT',
     `${'誕'.repeat(58)}🇵🇹`,
@@ -123,14 +123,14 @@ describe('buildCalendarFile', () => {
     expect(parseEvent(buildFile(createSchedule(), name)).summary).toBe(name);
   });
 
-  it('folds lines at 75 bytes without splitting a code point', () => {
+  test('folds lines at 75 bytes without splitting a code point', () => {
     const lines = buildFile(createSchedule(), '🎉'.repeat(60)).split('\r\n');
 
     expect(lines.filter(line => Buffer.byteLength(line) > 75)).toEqual([]);
     expect(lines.filter(line => /\p{Cs}/u.test(line))).toEqual([]);
   });
 
-  it('supersedes an earlier export of the same counter', () => {
+  test('supersedes an earlier export of the same counter', () => {
     const earlier = parseEvent(buildFile(createSchedule()));
     const later = parseEvent(
       buildFile(createSchedule(), 'Wedding', NOW_MS + 60_000),

@@ -22,7 +22,7 @@ function listDates(counter: CounterInfo, month: string, timeZone = 'UTC') {
 describe('listCalendarItems', () => {
   const firstOfJuly = {targetLocalDateTime: '2027-07-01T00:00'};
 
-  it("places a timed event on the viewer's date", () => {
+  test("places a timed event on the viewer's date", () => {
     const event = createEvent(firstOfJuly);
 
     expect(listDates(event, '2027-06', 'America/Denver')).toEqual([
@@ -31,7 +31,7 @@ describe('listCalendarItems', () => {
     expect(listDates(event, '2027-07', 'America/Denver')).toEqual([]);
   });
 
-  it('places an all-day event on its own date', () => {
+  test('places an all-day event on its own date', () => {
     const event = createEvent({...firstOfJuly, isAllDay: true});
 
     expect(listDates(event, '2027-06', 'America/Denver')).toEqual([]);
@@ -40,7 +40,7 @@ describe('listCalendarItems', () => {
     ]);
   });
 
-  it('lists every repeat in the month, and none before the first', () => {
+  test('lists every repeat in the month, and none before the first', () => {
     expect(listDates(createEvent({recurrence: 'weekly'}), '2027-06')).toEqual([
       '2027-06-12',
       '2027-06-19',
@@ -48,7 +48,7 @@ describe('listCalendarItems', () => {
     ]);
   });
 
-  it('lists a repeat of the 31st on the last day of February', () => {
+  test('lists a repeat of the 31st on the last day of February', () => {
     const event = createEvent({
       targetLocalDateTime: '2027-01-31T09:00',
       recurrence: 'monthly',
@@ -57,17 +57,17 @@ describe('listCalendarItems', () => {
     expect(listDates(event, '2028-02')).toEqual(['2028-02-29']);
   });
 
-  it('lists milestones, and an anniversary that is also a milestone once', () => {
+  test('lists milestones, and an anniversary that is also a milestone once', () => {
     expect(
       listDates(createStreak('2026-06-10', [360, 365]), '2027-06'),
     ).toEqual(['2027-06-05', '2027-06-10']);
   });
 
-  it('lists nothing before a streak began', () => {
+  test('lists nothing before a streak began', () => {
     expect(listDates(createStreak('2026-06-10', [7]), '2025-06')).toEqual([]);
   });
 
-  it('orders by date, with untimed items first', () => {
+  test('orders by date, with untimed items first', () => {
     const counters = [
       createEvent({targetLocalDateTime: '2027-06-13T08:00'}, 'next day'),
       createEvent({targetLocalDateTime: '2027-06-12T20:00'}, 'evening'),

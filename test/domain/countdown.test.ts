@@ -50,7 +50,7 @@ function searchNextOccurrence(
 }
 
 describe('getTargetInstant', () => {
-  it.each([
+  test.each([
     ['2027-06-09T00:00', 'America/Chicago', '2027-06-09T05:00:00Z'],
     ['2027-03-14T02:30', 'America/New_York', '2027-03-14T07:30:00Z'],
     ['2027-11-07T01:30', 'America/New_York', '2027-11-07T05:30:00Z'],
@@ -65,7 +65,7 @@ describe('getTargetInstant', () => {
 
 describe('getNextOccurrence', () => {
   // prettier-ignore
-  it.each([
+  test.each([
     ['yearly', '2024-02-29T10:00', 'Europe/London', '2027-01-11T00:00:00Z', '2027-02-28T10:00:00Z'],
     ['yearly', '2024-02-29T10:00', 'Europe/London', '2027-03-01T00:00:00Z', '2028-02-29T10:00:00Z'],
     ['monthly', '2027-01-31T09:00', 'Europe/Paris', '2027-03-01T00:00:00Z', '2027-03-31T07:00:00Z'],
@@ -97,7 +97,7 @@ describe('getNextOccurrence', () => {
       recurrence,
     }));
 
-  it('agrees with a day-by-day search', () => {
+  test('agrees with a day-by-day search', () => {
     fc.assert(
       fc.property(repeatArbitrary, instantArbitrary, (schedule, nowMs) => {
         expect(getNextOccurrence(schedule, nowMs)).toBe(
@@ -108,7 +108,7 @@ describe('getNextOccurrence', () => {
     );
   });
 
-  it('moves on exactly at an occurrence', () => {
+  test('moves on exactly at an occurrence', () => {
     fc.assert(
       fc.property(repeatArbitrary, fc.nat(200), (schedule, index) => {
         const {at} = getOccurrence(schedule, index);
@@ -124,7 +124,7 @@ describe('getNextOccurrence', () => {
 });
 
 describe('getRemainingTime', () => {
-  it.each([
+  test.each([
     ['2027-11-07T13:00:00Z', '2027-11-06T12:00:00Z', 1, 1, 0, 0],
     ['2027-12-25T00:00:00Z', '2027-12-23T12:00:00Z', 1, 12, 0, 0],
     ['2027-12-25T00:00:00Z', '2027-12-24T23:59:01Z', 0, 0, 0, 59],
@@ -140,7 +140,7 @@ describe('getRemainingTime', () => {
     },
   );
 
-  it('is null at the target', () => {
+  test('is null at the target', () => {
     const targetAtMs = Date.parse('2027-12-25T00:00:00Z');
 
     expect(getRemainingTime(targetAtMs, targetAtMs)).toBeNull();
@@ -154,7 +154,7 @@ describe('getCountdownStatus', () => {
     isAllDay: true,
   });
 
-  it.each([
+  test.each([
     ['2027-05-13T13:00:00Z', 'upcoming'],
     ['2027-06-12T12:59:59.999Z', 'upcoming'],
     ['2027-06-12T13:00:00Z', 'passed'],
@@ -163,7 +163,7 @@ describe('getCountdownStatus', () => {
     expect(getPhase(timed, now)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['2027-10-30T21:59:59Z', 'upcoming'],
     ['2027-10-30T22:00:00Z', 'today'],
     ['2027-10-31T22:59:59Z', 'today'],
@@ -172,7 +172,7 @@ describe('getCountdownStatus', () => {
     expect(getPhase(allDay, now)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['2027-06-13T12:59:59Z', 'passed'],
     ['2027-06-13T13:00:00Z', 'upcoming'],
     ['2027-06-19T13:00:00Z', 'passed'],
@@ -188,26 +188,26 @@ describe('an all-day event', () => {
   });
   const occurrence = getOccurrence(schedule, 0);
 
-  it('keeps its date for a viewer in another zone', () => {
+  test('keeps its date for a viewer in another zone', () => {
     expect(getViewerDate(schedule, occurrence, 'Pacific/Honolulu')).toBe(
       '2027-06-12',
     );
   });
 
-  it('notifies at 09:00 in its zone', () => {
+  test('notifies at 09:00 in its zone', () => {
     expect(getNotificationInstant(schedule, occurrence)).toBe(
       Date.parse('2027-06-12T07:00:00Z'),
     );
   });
 
-  it('can be scheduled until its date ends', () => {
+  test('can be scheduled until its date ends', () => {
     expect(isSchedulable(schedule, occurrence.at + DAY_MS - 1)).toBe(true);
     expect(isSchedulable(schedule, occurrence.at + DAY_MS)).toBe(false);
   });
 });
 
 describe('countSleeps', () => {
-  it.each([
+  test.each([
     ['Europe/Rome', 1],
     ['America/New_York', 0],
   ])("counts the viewer's midnights in %s", (viewerTimeZone, expected) => {
@@ -226,13 +226,13 @@ describe('getCountdownProgress', () => {
   const first = getOccurrence(schedule, 0);
   const countdown = {...schedule, scheduledAt: first.at - 4 * HOUR_MS};
 
-  it('measures the first occurrence from scheduledAt', () => {
+  test('measures the first occurrence from scheduledAt', () => {
     expect(getCountdownProgress(countdown, first, first.at - HOUR_MS)).toBe(
       0.75,
     );
   });
 
-  it('measures a repeat from the previous occurrence', () => {
+  test('measures a repeat from the previous occurrence', () => {
     const second = getOccurrence(schedule, 1);
 
     expect(

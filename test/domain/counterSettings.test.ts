@@ -31,7 +31,7 @@ function findProblems(input: object, previous?: object) {
 }
 
 describe('counterSettingsSchema', () => {
-  it('fills the defaults of an up/down counter', () => {
+  test('fills the defaults of an up/down counter', () => {
     expect(counterSettingsSchema.parse(UP_DOWN)).toEqual({
       ...UP_DOWN,
       icon: 'plus-minus',
@@ -44,19 +44,19 @@ describe('counterSettingsSchema', () => {
     });
   });
 
-  it('drops the fields of other types', () => {
+  test('drops the fields of other types', () => {
     const settings = counterSettingsSchema.parse({...COUNTDOWN, step: 5});
 
     expect(settings).not.toHaveProperty('step');
   });
 
-  it('moves an all-day event to midnight', () => {
+  test('moves an all-day event to midnight', () => {
     expect(
       counterSettingsSchema.parse({...COUNTDOWN, isAllDay: true}),
     ).toMatchObject({targetLocalDateTime: '2027-06-12T00:00'});
   });
 
-  it('sorts milestones and removes duplicates', () => {
+  test('sorts milestones and removes duplicates', () => {
     expect(
       counterSettingsSchema.parse({
         ...DAYS_SINCE,
@@ -65,14 +65,14 @@ describe('counterSettingsSchema', () => {
     ).toMatchObject({milestones: [7, 30, 100]});
   });
 
-  it.each([
+  test.each([
     ['  Cafe\u0301 ', 'Café'],
     [`${'a'.repeat(58)}🇵🇹`, `${'a'.repeat(58)}🇵🇹`],
   ])('stores the name %j as %j', (name, expected) => {
     expect(counterSettingsSchema.parse({...UP_DOWN, name}).name).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['name', ' ', UP_DOWN],
     ['name', 'a'.repeat(61), UP_DOWN],
     ['name', 'two\nlines', UP_DOWN],
@@ -100,7 +100,7 @@ describe('counterSettingsSchema', () => {
 });
 
 describe('findSettingsProblems', () => {
-  it.each([
+  test.each([
     ['max', 'below_min', {...UP_DOWN, min: 5, max: 4}],
     ['startValue', 'out_of_bounds', {...UP_DOWN, min: 1}],
     ['target', 'out_of_bounds', {...UP_DOWN, max: 10, target: 11}],
@@ -110,7 +110,7 @@ describe('findSettingsProblems', () => {
     expect(findProblems(input)).toEqual([{field, code}]);
   });
 
-  it.each([
+  test.each([
     ['equal bounds', {...UP_DOWN, min: 0, max: 0}],
     [
       'a repeating event that began in the past',
@@ -125,11 +125,11 @@ describe('findSettingsProblems', () => {
     expect(findProblems(input)).toEqual([]);
   });
 
-  it('accepts a new name for a passed event', () => {
+  test('accepts a new name for a passed event', () => {
     expect(findProblems({...PASSED, name: 'Our day'}, PASSED)).toEqual([]);
   });
 
-  it('refuses to move a passed event within the past', () => {
+  test('refuses to move a passed event within the past', () => {
     expect(findProblems({...PASSED, timeZone: 'Asia/Tokyo'}, PASSED)).toEqual([
       {field: 'targetLocalDateTime', code: 'in_past'},
     ]);

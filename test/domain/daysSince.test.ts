@@ -43,7 +43,7 @@ function searchMilestones(
 }
 
 describe('getElapsedDays', () => {
-  it.each([
+  test.each([
     ['2027-03-28', '2027-03-28T22:00:00Z', 'Europe/Berlin', 1],
     ['2027-01-10', '2027-01-11T22:59:00Z', 'Europe/Berlin', 1],
     ['2027-01-10', '2027-01-11T23:00:00Z', 'Europe/Berlin', 2],
@@ -53,7 +53,7 @@ describe('getElapsedDays', () => {
     expect(getElapsedDays(startAt, Date.parse(now), timeZone)).toBe(expected);
   });
 
-  it('counts calendar days, never below zero, across zones and offset changes', () => {
+  test('counts calendar days, never below zero, across zones and offset changes', () => {
     const dayCountArbitrary = fc.integer({min: -3, max: 4000});
     fc.assert(
       fc.property(
@@ -74,7 +74,7 @@ describe('getElapsedDays', () => {
 });
 
 describe('getLatestStartDate', () => {
-  it('is not before today in any zone', () => {
+  test('is not before today in any zone', () => {
     fc.assert(
       fc.property(zonedTimeArbitrary, ({instantMs, timeZone}) => {
         const today = readWallClock(instantMs, timeZone).slice(0, 10);
@@ -87,7 +87,7 @@ describe('getLatestStartDate', () => {
 });
 
 describe('milestones', () => {
-  it('agree with a day-by-day search', () => {
+  test('agree with a day-by-day search', () => {
     const milestonesArbitrary = fc
       .uniqueArray(
         fc.oneof(fc.integer({min: 1, max: 900}), fc.constantFrom(365, 366)),
@@ -110,7 +110,7 @@ describe('milestones', () => {
     );
   });
 
-  it('continue with anniversaries after the last one', () => {
+  test('continue with anniversaries after the last one', () => {
     const settings = {startAt: '2024-02-29', milestones: [7, 30]};
 
     expect(getNextMilestone(settings, 400)).toEqual({
@@ -129,24 +129,24 @@ describe('streaks', () => {
     pastStreaks: [],
   };
 
-  it('show the current run as the best once it is longer', () => {
+  test('show the current run as the best once it is longer', () => {
     expect([getBestStreak(streak, 9), getBestStreak(streak, 12)]).toEqual([
       10, 12,
     ]);
   });
 
-  it('record a finished run', () => {
+  test('record a finished run', () => {
     expect(finishStreak(streak, '2027-01-01', '2027-01-13')).toMatchObject({
       best: 12,
       pastStreaks: [{startAt: '2027-01-01', endAt: '2027-01-13', days: 12}],
     });
   });
 
-  it('do not record a run of 0 days', () => {
+  test('do not record a run of 0 days', () => {
     expect(finishStreak(streak, '2027-01-01', '2027-01-01')).toEqual(streak);
   });
 
-  it('drop the oldest run beyond MAX_PAST_STREAKS', () => {
+  test('drop the oldest run beyond MAX_PAST_STREAKS', () => {
     const run = {startAt: '2026-01-01', endAt: '2026-01-02', days: 1};
     const full = {...streak, pastStreaks: Array(MAX_PAST_STREAKS).fill(run)};
 

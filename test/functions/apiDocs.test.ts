@@ -10,11 +10,11 @@ const examples = [
   ...markdown.matchAll(/```sh\n([^`]+)```\s+```json\n([^`]+)```/g),
 ];
 
-it('shows a response for every command in docs/api.md', () => {
+test('shows a response for every command in docs/api.md', () => {
   expect(markdown.match(/^curl /gm)).toHaveLength(examples.length);
 });
 
-it('returns the responses of docs/api.md when its commands run in order', async () => {
+test('returns the responses of docs/api.md when its commands run in order', async () => {
   const {device, apiKey} = await createIntegrator();
   const variables = {
     API_ORIGIN: emulatorUrls.apiOrigin,

@@ -66,20 +66,20 @@ const invalidFieldValue = fc.oneof(
 describe.each(WRITE_ROUTES)('%s %s', (method, path) => {
   const validBody = getValidBody(path) ?? {};
 
-  it('refuses a field with a wrong value', () =>
+  test('refuses a field with a wrong value', () =>
     assertRefused(
       fc.tuple(fc.constantFrom(...Object.keys(validBody)), invalidFieldValue),
       ([field, value]) =>
         sendRequest(method, path, {body: {...validBody, [field]: value}}),
     ));
 
-  it('refuses text that is no JSON object', () =>
+  test('refuses text that is no JSON object', () =>
     assertRefused(
       fc.oneof(invalidText, fc.constantFrom('null', '[]', '1', '{"delta":')),
       body => sendRequest(method, path, {body}),
     ));
 
-  it('names an unknown field', async () => {
+  test('names an unknown field', async () => {
     expectRefusal(
       await sendRequest(method, path, {body: {...validBody, version: 1}}),
       400,
@@ -90,7 +90,7 @@ describe.each(WRITE_ROUTES)('%s %s', (method, path) => {
     );
   });
 
-  it('refuses an oversized body', async () => {
+  test('refuses an oversized body', async () => {
     const body = JSON.stringify(validBody).padEnd(MAX_REQUEST_BYTES + 1);
 
     expectRefusal(await sendRequest(method, path, {body}), 413, {
@@ -98,7 +98,7 @@ describe.each(WRITE_ROUTES)('%s %s', (method, path) => {
     });
   });
 
-  it.each([
+  test.each([
     ['Idempotency-Key', 'k'.repeat(256)],
     ['X-Countalong-Source', 'app'],
   ])('refuses an invalid %s header', async (field, value) => {
@@ -111,7 +111,7 @@ describe.each(WRITE_ROUTES)('%s %s', (method, path) => {
   });
 });
 
-it.each(READ_ROUTES)(
+test.each(READ_ROUTES)(
   '%s %s refuses malformed query parameters',
   (method, path) => {
     const names = path.endsWith(':counterId')
@@ -125,7 +125,7 @@ it.each(READ_ROUTES)(
   },
 );
 
-it.each(ROUTES.filter(([, path]) => path.includes(':counterId')))(
+test.each(ROUTES.filter(([, path]) => path.includes(':counterId')))(
   '%s %s refuses a malformed counterId',
   (method, path) =>
     assertRefused(
@@ -143,7 +143,7 @@ describe('curl -d without a Content-Type', () => {
   const path = '/v1/counters/:counterId/changes';
   const headers = {'Content-Type': 'application/x-www-form-urlencoded'};
 
-  it('is read as JSON', async () => {
+  test('is read as JSON', async () => {
     const {body} = await sendRequest('POST', path, {
       body: '{"delta": 3}',
       headers,
@@ -152,7 +152,7 @@ describe('curl -d without a Content-Type', () => {
     expect(body.value).toBe(3);
   });
 
-  it('says that form fields must be JSON', async () => {
+  test('says that form fields must be JSON', async () => {
     expectRefusal(
       await sendRequest('POST', path, {body: 'delta=3', headers}),
       400,
@@ -164,14 +164,14 @@ describe('curl -d without a Content-Type', () => {
   });
 });
 
-it('names the right method for a route', async () => {
+test('names the right method for a route', async () => {
   const response = await sendRequest('GET', '/v1/counters/:counterId/reset');
 
   expectRefusal(response, 405, {reason: 'method_not_allowed'});
   expect(response.headers.get('Allow')).toBe('POST');
 });
 
-it('lists the routes for an unknown path', async () => {
+test('lists the routes for an unknown path', async () => {
   expectRefusal(await sendRequest('GET', '/counters'), 404, {
     reason: 'route_not_found',
     message: expect.stringContaining('GET /v1/counters'),

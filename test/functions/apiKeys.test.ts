@@ -24,7 +24,7 @@ function readLiveKeys({deviceId}: TestDevice) {
 }
 
 describe('createApiKey', () => {
-  it('stores the hash and a prefix, not the key', async () => {
+  test('stores the hash and a prefix, not the key', async () => {
     const {apiKey, keyId} = await createIntegrator();
 
     const stored = await readDocument<ApiKey>(`apiKeys/${keyId}`);
@@ -37,7 +37,7 @@ describe('createApiKey', () => {
     expect(JSON.stringify(stored)).not.toContain(apiKey.slice(8));
   });
 
-  it.each(['personal', 'phone'] as const)(
+  test.each(['personal', 'phone'] as const)(
     'refuses a %s key without Pro',
     async kind => {
       await expect(
@@ -48,7 +48,7 @@ describe('createApiKey', () => {
     },
   );
 
-  it('refuses a blank label', async () => {
+  test('refuses a blank label', async () => {
     const device = await createTestDevice({isPro: true});
 
     await expect(
@@ -59,7 +59,7 @@ describe('createApiKey', () => {
     });
   });
 
-  it('admits MAX_API_KEYS concurrent requests, beside a phone key', async () => {
+  test('admits MAX_API_KEYS concurrent requests, beside a phone key', async () => {
     const device = await createTestDevice({isPro: true});
     await createApiClient(device, 'phone');
 
@@ -71,7 +71,7 @@ describe('createApiKey', () => {
     expect(await readLiveKeys(device)).toHaveLength(MAX_API_KEYS + 1);
   });
 
-  it('revokes the oldest phone key beyond MAX_PHONE_KEYS', async () => {
+  test('revokes the oldest phone key beyond MAX_PHONE_KEYS', async () => {
     const device = await createTestDevice({isPro: true});
     const oldest = await createApiClient(device, 'phone');
 
@@ -87,7 +87,7 @@ describe('createApiKey', () => {
 });
 
 describe('revokeApiKey', () => {
-  it('stops the key at once', async () => {
+  test('stops the key at once', async () => {
     const {device, keyId, sendRequest} = await createIntegrator();
     await sendRequest('GET', '/v1/counters');
 
@@ -96,7 +96,7 @@ describe('revokeApiKey', () => {
     expectRefusal(await sendRequest('GET', '/v1/counters'), 401, INVALID_KEY);
   });
 
-  it('works after Pro has ended', async () => {
+  test('works after Pro has ended', async () => {
     const {device, keyId} = await createIntegrator();
     await setPro(device.deviceId, false);
 
@@ -105,7 +105,7 @@ describe('revokeApiKey', () => {
     expect(await readLiveKeys(device)).toEqual([]);
   });
 
-  it("refuses another device's key", async () => {
+  test("refuses another device's key", async () => {
     const {device, keyId} = await createIntegrator();
     const stranger = await createTestDevice({isPro: true});
 
@@ -119,7 +119,7 @@ describe('revokeApiKey', () => {
 });
 
 describe('API authentication', () => {
-  it('names the missing Authorization header', async () => {
+  test('names the missing Authorization header', async () => {
     const response = await createRequestSender(null)('GET', '/v1/counters');
 
     expectRefusal(response, 401, {
@@ -129,7 +129,7 @@ describe('API authentication', () => {
     expect(response.headers.get('WWW-Authenticate')).toBe('Bearer');
   });
 
-  it('refuses the stored hash in place of the key', async () => {
+  test('refuses the stored hash in place of the key', async () => {
     const {apiKey} = await createIntegrator();
 
     expectRefusal(
@@ -139,7 +139,7 @@ describe('API authentication', () => {
     );
   });
 
-  it('refuses a key whose device has lost Pro', async () => {
+  test('refuses a key whose device has lost Pro', async () => {
     const {device, sendRequest} = await createIntegrator();
 
     await setPro(device.deviceId, false);
@@ -149,7 +149,7 @@ describe('API authentication', () => {
     });
   });
 
-  it('refuses a key after the recovery code is replaced', async () => {
+  test('refuses a key after the recovery code is replaced', async () => {
     const {device, sendRequest} = await createIntegrator();
 
     await device.callFunction('replaceRecoveryCode', {
@@ -159,7 +159,7 @@ describe('API authentication', () => {
     expectRefusal(await sendRequest('GET', '/v1/counters'), 401, INVALID_KEY);
   });
 
-  it('refuses a key after its device is erased', async () => {
+  test('refuses a key after its device is erased', async () => {
     const {device, sendRequest} = await createIntegrator();
 
     await device.callFunction('deleteDeviceData', {});

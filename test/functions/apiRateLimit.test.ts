@@ -39,11 +39,11 @@ async function countAdmitted(
   return responses.filter(({status}) => status === 200).length;
 }
 
-it('admits exactly 60 of 90 concurrent requests across three instances', async () => {
+test('admits exactly 60 of 90 concurrent requests across three instances', async () => {
   expect(await countAdmitted(90)).toBe(60);
 });
 
-it('sends Retry-After with the time until the oldest request expires', async () => {
+test('sends Retry-After with the time until the oldest request expires', async () => {
   await countAdmitted(API_REQUESTS_PER_MINUTE);
   nowMs += 20 * SECOND_MS;
 
@@ -55,7 +55,7 @@ it('sends Retry-After with the time until the oldest request expires', async () 
   expect(response.headers.get('Retry-After')).toBe('40');
 });
 
-it('frees only the requests that are a minute old', async () => {
+test('frees only the requests that are a minute old', async () => {
   await countAdmitted(5);
   nowMs += MINUTE_MS / 2;
   await countAdmitted(API_REQUESTS_PER_MINUTE);
@@ -64,7 +64,7 @@ it('frees only the requests that are a minute old', async () => {
   expect(await countAdmitted(10)).toBe(5);
 });
 
-it('counts each key separately', async () => {
+test('counts each key separately', async () => {
   await countAdmitted(API_REQUESTS_PER_MINUTE);
   const otherKey = await createApiClient(integrator.device);
 

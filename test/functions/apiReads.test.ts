@@ -30,7 +30,7 @@ async function readAt(instant: string, path: string) {
   return (await sendRequest('GET', path, {origin})).body;
 }
 
-it('documents exactly the routes that it serves', () => {
+test('documents exactly the routes that it serves', () => {
   const documentedRoutes = Object.entries(openApiDocument.paths).flatMap(
     ([path, operations]) =>
       Object.keys(operations).map(
@@ -45,7 +45,7 @@ it('documents exactly the routes that it serves', () => {
 });
 
 describe('GET /v1/counters/{id}', () => {
-  it('returns an up/down counter with its value and version', async () => {
+  test('returns an up/down counter with its value and version', async () => {
     const id = await createUpDownCounter(device, {step: 2, max: 10});
     await applyDeltas(device, id, [2, 2]);
 
@@ -62,7 +62,7 @@ describe('GET /v1/counters/{id}', () => {
     });
   });
 
-  it("returns a countdown's remaining time", async () => {
+  test("returns a countdown's remaining time", async () => {
     const id = await createCountdown(device, {
       targetLocalDateTime: '2150-06-12T15:00',
     });
@@ -77,7 +77,7 @@ describe('GET /v1/counters/{id}', () => {
     });
   });
 
-  it('returns no remaining time once the event has passed', async () => {
+  test('returns no remaining time once the event has passed', async () => {
     const id = await createCountdown(device, {
       targetLocalDateTime: '2150-06-12T15:00',
     });
@@ -92,7 +92,7 @@ describe('GET /v1/counters/{id}', () => {
     });
   });
 
-  it("returns a repeating event's next occurrence", async () => {
+  test("returns a repeating event's next occurrence", async () => {
     const id = await createCountdown(device, {
       targetLocalDateTime: '2150-06-12T15:00',
       recurrence: 'yearly',
@@ -105,7 +105,7 @@ describe('GET /v1/counters/{id}', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['', 9],
     ['?timeZone=Asia/Tokyo', 10],
   ])('counts the days of a streak with query %j as %i', async (query, days) => {
@@ -121,7 +121,7 @@ describe('GET /v1/counters/{id}', () => {
     });
   });
 
-  it.each(['', '/activity'])(
+  test.each(['', '/activity'])(
     "hides a stranger's counter at path %j",
     async path => {
       const id = await createUpDownCounter(await createTestDevice());
@@ -136,7 +136,7 @@ describe('GET /v1/counters/{id}', () => {
 });
 
 describe('GET /v1/counters', () => {
-  it('lists owned and joined counters, but no deleted one', async () => {
+  test('lists owned and joined counters, but no deleted one', async () => {
     const owner = await createTestDevice();
     const joinedId = await createCountdown(owner);
     await addMember(owner, joinedId, device, 'viewer');
@@ -156,7 +156,7 @@ describe('GET /v1/counters', () => {
     );
   });
 
-  it('pages by ID', async () => {
+  test('pages by ID', async () => {
     const ids = [createUuid(), createUuid(), createUuid()].sort();
     await Promise.all(
       ids.map(counterId => createUpDownCounter(device, {counterId})),
@@ -177,7 +177,7 @@ describe('GET /v1/counters', () => {
 });
 
 describe('GET /v1/counters/{id}/activity', () => {
-  it('pages newest first, without gaps or repeats while taps arrive', async () => {
+  test('pages newest first, without gaps or repeats while taps arrive', async () => {
     const id = await createUpDownCounter(device);
     await applyDeltas(device, id, [1, 1, 1]);
     const path = `/v1/counters/${id}/activity?limit=2`;
@@ -199,7 +199,7 @@ describe('GET /v1/counters/{id}/activity', () => {
     });
   });
 
-  it('omits a change that was clamped to nothing', async () => {
+  test('omits a change that was clamped to nothing', async () => {
     const id = await createUpDownCounter(device, {min: 0});
     await applyDeltas(device, id, [-1]);
 

@@ -39,7 +39,7 @@ function postReset(body?: object) {
 }
 
 describe('POST /v1/counters/{id}/changes', () => {
-  it('adds delta', async () => {
+  test('adds delta', async () => {
     expect((await postChange(-2)).body).toEqual({
       value: 3,
       version: 1,
@@ -47,14 +47,14 @@ describe('POST /v1/counters/{id}/changes', () => {
     });
   });
 
-  it('clamps to max', async () => {
+  test('clamps to max', async () => {
     expect((await postChange(50)).body).toMatchObject({
       value: 10,
       isClamped: true,
     });
   });
 
-  it('applies concurrent requests with one Idempotency-Key once', async () => {
+  test('applies concurrent requests with one Idempotency-Key once', async () => {
     const headers = {'Idempotency-Key': 'order 17/a'};
 
     const responses = await Promise.all(
@@ -64,7 +64,7 @@ describe('POST /v1/counters/{id}/changes', () => {
     expect(responses.map(({body}) => body.value)).toEqual([6, 6, 6]);
   });
 
-  it('scopes an Idempotency-Key to its API key', async () => {
+  test('scopes an Idempotency-Key to its API key', async () => {
     const headers = {'Idempotency-Key': '1'};
     const otherClient = await createApiClient(device);
     await postChange(1, headers);
@@ -74,7 +74,7 @@ describe('POST /v1/counters/{id}/changes', () => {
     ).toBe(7);
   });
 
-  it("applies a widget's retry once after its phone key was replaced", async () => {
+  test("applies a widget's retry once after its phone key was replaced", async () => {
     const headers = {'Idempotency-Key': 'tap-1'};
     const oldClient = await createApiClient(device, 'phone');
     await postChange(1, headers, oldClient.sendRequest);
@@ -85,7 +85,7 @@ describe('POST /v1/counters/{id}/changes', () => {
     expect(body.value).toBe(6);
   });
 
-  it.each([
+  test.each([
     ['phone', 'widget', 'widget'],
     ['phone', 'shortcut', 'shortcut'],
     ['personal', 'widget', 'api'],
@@ -103,7 +103,7 @@ describe('POST /v1/counters/{id}/changes', () => {
     },
   );
 
-  it('refuses a countdown', async () => {
+  test('refuses a countdown', async () => {
     counterId = await createCountdown(device);
 
     expectRefusal(await postChange(1), 409, {reason: 'wrong_counter_type'});
@@ -111,14 +111,14 @@ describe('POST /v1/counters/{id}/changes', () => {
 });
 
 describe('PUT /v1/counters/{id}/value', () => {
-  it('sets the value at the expected version', async () => {
+  test('sets the value at the expected version', async () => {
     expect((await putValue({value: 8, expectedVersion: 0})).body).toEqual({
       value: 8,
       version: 1,
     });
   });
 
-  it('returns the current state for a stale version', async () => {
+  test('returns the current state for a stale version', async () => {
     await applyDeltas(device, counterId, [1]);
 
     expectRefusal(await putValue({value: 8, expectedVersion: 0}), 409, {
@@ -128,7 +128,7 @@ describe('PUT /v1/counters/{id}/value', () => {
     });
   });
 
-  it('refuses a value above max', async () => {
+  test('refuses a value above max', async () => {
     expectRefusal(await putValue({value: 11, expectedVersion: 0}), 400, {
       reason: 'invalid_argument',
       field: 'value',
@@ -137,13 +137,13 @@ describe('PUT /v1/counters/{id}/value', () => {
 });
 
 describe('POST /v1/counters/{id}/reset', () => {
-  it('returns to the start value without a body', async () => {
+  test('returns to the start value without a body', async () => {
     await applyDeltas(device, counterId, [3]);
 
     expect((await postReset()).body).toEqual({value: 5, version: 2});
   });
 
-  it('refuses a stale expectedVersion', async () => {
+  test('refuses a stale expectedVersion', async () => {
     await applyDeltas(device, counterId, [3]);
 
     expectRefusal(await postReset({expectedVersion: 0}), 409, {
@@ -151,7 +151,7 @@ describe('POST /v1/counters/{id}/reset', () => {
     });
   });
 
-  it('restarts a streak on localDate', async () => {
+  test('restarts a streak on localDate', async () => {
     counterId = await createDaysSinceCounter(device, {startAt: '2020-01-01'});
 
     await postReset({localDate: '2020-01-13'});
@@ -172,19 +172,19 @@ describe.each([
     counterId = await createUpDownCounter(owner);
   });
 
-  it('is applied for an editor', async () => {
+  test('is applied for an editor', async () => {
     await addMember(owner, counterId, device, 'editor');
 
     expect((await sendWrite()).body.version).toBe(1);
   });
 
-  it('is refused for a viewer', async () => {
+  test('is refused for a viewer', async () => {
     await addMember(owner, counterId, device, 'viewer');
 
     expectRefusal(await sendWrite(), 403, {reason: 'insufficient_role'});
   });
 
-  it('is refused for a stranger', async () => {
+  test('is refused for a stranger', async () => {
     expectRefusal(await sendWrite(), 404, {reason: 'counter_removed'});
   });
 });

@@ -32,7 +32,7 @@ async function checkTransaction(by: Signer, overrides?: object) {
 }
 
 describe('checkReceipt', () => {
-  it.each(['Production', 'Sandbox'])(
+  test.each(['Production', 'Sandbox'])(
     'accepts a %s purchase',
     async environment => {
       expect(
@@ -46,13 +46,13 @@ describe('checkReceipt', () => {
     },
   );
 
-  it('reports a transaction with revocationDate as revoked', async () => {
+  test('reports a transaction with revocationDate as revoked', async () => {
     expect(
       await checkTransaction(signer, {revocationDate: Date.now()}),
     ).toMatchObject({purchase: {isRevoked: true}});
   });
 
-  it('accepts a leaf that expired after signedDate', async () => {
+  test('accepts a leaf that expired after signedDate', async () => {
     const expiredSigner = await createSigner(root, {
       leaf: {notAfterMs: Date.now() - DAY_MS},
     });
@@ -63,7 +63,7 @@ describe('checkReceipt', () => {
     ).toHaveProperty('purchase');
   });
 
-  it.each([
+  test.each([
     {bundleId: 'com.example.other'},
     {productId: 'com.countalong.app.other'},
     {environment: 'Xcode'},
@@ -71,7 +71,7 @@ describe('checkReceipt', () => {
     expect(await checkTransaction(signer, overrides)).toEqual(INVALID);
   });
 
-  it.each<[string, ChainOverrides]>([
+  test.each<[string, ChainOverrides]>([
     ['a leaf without the signing OID', {leaf: {extensionOid: '1.2.3'}}],
     [
       'an intermediate without its OID',
@@ -88,14 +88,14 @@ describe('checkReceipt', () => {
     );
   });
 
-  it("refuses the test chain under Apple's pinned root", async () => {
+  test("refuses the test chain under Apple's pinned root", async () => {
     const releaseClient = createAppStoreClient(APPLE_ROOT_FINGERPRINT);
     expect(
       await releaseClient.checkReceipt(await signTransaction(signer)),
     ).toEqual(INVALID);
   });
 
-  it.each([1, 2, 3])(
+  test.each([1, 2, 3])(
     'refuses a chain whose first %i certificates come from another root',
     async foreignCount => {
       const foreignSigner = await createSigner(await createRoot());
@@ -109,12 +109,12 @@ describe('checkReceipt', () => {
     },
   );
 
-  it("refuses a signature by a key other than the leaf's", async () => {
+  test("refuses a signature by a key other than the leaf's", async () => {
     const {privateKey} = await createRoot();
     expect(await checkTransaction({...signer, privateKey})).toEqual(INVALID);
   });
 
-  it('refuses arbitrary text', async () => {
+  test('refuses arbitrary text', async () => {
     const segments = fc.array(fc.base64String(), {maxLength: 4});
     const texts = fc.oneof(
       fc.string(),
@@ -130,7 +130,7 @@ describe('checkReceipt', () => {
 });
 
 describe('readNotification', () => {
-  it.each([
+  test.each([
     ['REFUND', true],
     ['REVOKE', true],
     ['REFUND_REVERSED', false],
@@ -146,7 +146,7 @@ describe('readNotification', () => {
     });
   });
 
-  it('finds no purchase in a TEST notification', async () => {
+  test('finds no purchase in a TEST notification', async () => {
     expect(
       await client.readNotification(await signNotification(signer, 'TEST')),
     ).toEqual({
@@ -155,7 +155,7 @@ describe('readNotification', () => {
     });
   });
 
-  it('refuses a notification signed under another root', async () => {
+  test('refuses a notification signed under another root', async () => {
     const foreignSigner = await createSigner(await createRoot());
     const payload = await signNotification(
       foreignSigner,
@@ -167,7 +167,7 @@ describe('readNotification', () => {
     });
   });
 
-  it('ignores an inner transaction signed under another root', async () => {
+  test('ignores an inner transaction signed under another root', async () => {
     const foreignSigner = await createSigner(await createRoot());
     const payload = await signNotification(
       signer,

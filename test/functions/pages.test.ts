@@ -16,14 +16,14 @@ describe.each([
   ['/delete-data', 200, '<h1>Delete your data</h1>'],
   ['/no/such/page', 404, 'Page not found'],
 ])('GET %s', (path, status, text) => {
-  it(`returns ${status} with its content`, async () => {
+  test(`returns ${status} with its content`, async () => {
     const response = await fetchPage(path);
 
     expect(response.status).toBe(status);
     expect(await response.text()).toContain(text);
   });
 
-  it('sets no cookie and allows no inline script or third party', async () => {
+  test('sets no cookie and allows no inline script or third party', async () => {
     const {headers} = await fetchPage(path);
 
     expect(headers.get('Set-Cookie')).toBeNull();
@@ -36,7 +36,7 @@ describe.each([
   });
 });
 
-it.each(['/privacy', '/terms', '/delete-data'])(
+test.each(['/privacy', '/terms', '/delete-data'])(
   'links the support address on %s',
   async path => {
     expect(await (await fetchPage(path)).text()).toContain(
@@ -45,7 +45,7 @@ it.each(['/privacy', '/terms', '/delete-data'])(
   },
 );
 
-it('serves the Universal Links file as JSON without a redirect', async () => {
+test('serves the Universal Links file as JSON without a redirect', async () => {
   const response = await fetchPage('/.well-known/apple-app-site-association');
 
   expect(response.headers.get('Content-Type')).toMatch(/^application\/json/);
@@ -61,7 +61,7 @@ it('serves the Universal Links file as JSON without a redirect', async () => {
   });
 });
 
-it('serves the App Links file', async () => {
+test('serves the App Links file', async () => {
   expect(
     await (await fetchPage('/.well-known/assetlinks.json')).json(),
   ).toEqual([
@@ -76,7 +76,7 @@ it('serves the App Links file', async () => {
   ]);
 });
 
-it.each([
+test.each([
   ['{"token": "a/b"}', 400, 'invalid_argument'],
   ['{"token":', 400, 'invalid_argument'],
   [JSON.stringify({token: 'A'.repeat(22)}), 404, 'invalid_invite'],
@@ -99,13 +99,13 @@ describe('siteSettingsSchema', () => {
     ANDROID_CERT_FINGERPRINTS: `${FINGERPRINT}, ${FINGERPRINT.toLowerCase()}`,
   };
 
-  it('normalizes a list of fingerprints', () => {
+  test('normalizes a list of fingerprints', () => {
     expect(
       siteSettingsSchema.parse(settings).ANDROID_CERT_FINGERPRINTS,
     ).toEqual([FINGERPRINT, FINGERPRINT]);
   });
 
-  it.each(Object.keys(settings))('names %s when it holds markup', name => {
+  test.each(Object.keys(settings))('names %s when it holds markup', name => {
     expect(() =>
       siteSettingsSchema.parse({...settings, [name]: '"><b>'}),
     ).toThrow(name);

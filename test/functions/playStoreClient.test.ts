@@ -7,7 +7,7 @@ beforeEach(async () => {
 });
 
 describe('checkReceipt', () => {
-  it('accepts and acknowledges a completed purchase', async () => {
+  test('accepts and acknowledges a completed purchase', async () => {
     const token = play.addPurchase();
 
     expect(await play.client.checkReceipt(token)).toMatchObject({
@@ -16,14 +16,14 @@ describe('checkReceipt', () => {
     expect(play.purchases.get(token)?.acknowledgementState).toBe(1);
   });
 
-  it('does not acknowledge a purchase twice', async () => {
+  test('does not acknowledge a purchase twice', async () => {
     const token = play.addPurchase({acknowledgementState: 1});
     play.failures.acknowledge.push(400);
 
     expect(await play.client.checkReceipt(token)).toHaveProperty('purchase');
   });
 
-  it('retries an acknowledgement after HTTP 503', async () => {
+  test('retries an acknowledgement after HTTP 503', async () => {
     const token = play.addPurchase();
     play.failures.acknowledge.push(503);
 
@@ -32,7 +32,7 @@ describe('checkReceipt', () => {
     expect(play.purchases.get(token)?.acknowledgementState).toBe(1);
   });
 
-  it('refuses a purchase that cannot be acknowledged', async () => {
+  test('refuses a purchase that cannot be acknowledged', async () => {
     play.failures.acknowledge.push(403);
 
     expect(await play.client.checkReceipt(play.addPurchase())).toEqual({
@@ -40,7 +40,7 @@ describe('checkReceipt', () => {
     });
   });
 
-  it('refuses a pending purchase without acknowledging it', async () => {
+  test('refuses a pending purchase without acknowledging it', async () => {
     const token = play.addPurchase({purchaseState: 2});
 
     expect(await play.client.checkReceipt(token)).toEqual({
@@ -49,7 +49,7 @@ describe('checkReceipt', () => {
     expect(play.purchases.get(token)?.acknowledgementState).toBe(0);
   });
 
-  it('reports a canceled purchase as revoked', async () => {
+  test('reports a canceled purchase as revoked', async () => {
     const token = play.addPurchase({purchaseState: 1});
 
     expect(await play.client.checkReceipt(token)).toMatchObject({
@@ -57,7 +57,7 @@ describe('checkReceipt', () => {
     });
   });
 
-  it('refuses a purchase of another product', async () => {
+  test('refuses a purchase of another product', async () => {
     const token = play.addPurchase({productId: 'com.countalong.app.other'});
 
     expect(await play.client.checkReceipt(token)).toEqual({
@@ -65,13 +65,16 @@ describe('checkReceipt', () => {
     });
   });
 
-  it.each(['unknown', 'a/b?c#d', '..'])('refuses the token %j', async token => {
-    expect(await play.client.checkReceipt(token)).toEqual({
-      refusal: 'invalid_receipt',
-    });
-  });
+  test.each(['unknown', 'a/b?c#d', '..'])(
+    'refuses the token %j',
+    async token => {
+      expect(await play.client.checkReceipt(token)).toEqual({
+        refusal: 'invalid_receipt',
+      });
+    },
+  );
 
-  it('logs a failed request without its token', async () => {
+  test('logs a failed request without its token', async () => {
     const token = play.addPurchase();
     play.failures.get.push(401);
 
@@ -85,7 +88,7 @@ describe('checkReceipt', () => {
 });
 
 describe('listVoidedPurchases', () => {
-  it('reads every page', async () => {
+  test('reads every page', async () => {
     play.voidedTokens.push('first', 'second', 'third');
 
     expect(await play.client.listVoidedPurchases()).toMatchObject(

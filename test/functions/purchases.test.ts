@@ -91,7 +91,7 @@ async function notifyApple(
 }
 
 describe('verifyPurchase', () => {
-  it.each([
+  test.each([
     ['apple', createAppleReceipt],
     ['google', async () => createPlayReceipt()],
   ])(
@@ -106,7 +106,7 @@ describe('verifyPurchase', () => {
     },
   );
 
-  it.each<[string, string, () => Promise<Receipt>]>([
+  test.each<[string, string, () => Promise<Receipt>]>([
     [
       'forged',
       'invalid_receipt',
@@ -139,7 +139,7 @@ describe('verifyPurchase', () => {
     },
   );
 
-  it("does not store Play's token", async () => {
+  test("does not store Play's token", async () => {
     const receipt = createPlayReceipt();
     await verifyReceipt(buyer, receipt);
 
@@ -153,7 +153,7 @@ describe('verifyPurchase', () => {
 });
 
 describe('one purchase on several identities', () => {
-  it('stays with its holder without a restore', async () => {
+  test('stays with its holder without a restore', async () => {
     const originalTransactionId = createUuid();
     await verifyReceipt(
       buyer,
@@ -169,7 +169,7 @@ describe('one purchase on several identities', () => {
     expect(await readIsPro(buyer)).toBe(true);
   });
 
-  it('moves with a restore', async () => {
+  test('moves with a restore', async () => {
     const receipt = createPlayReceipt();
     const newDevice = await createTestDevice();
     await verifyReceipt(buyer, receipt);
@@ -182,7 +182,7 @@ describe('one purchase on several identities', () => {
     ]);
   });
 
-  it('unlocks one of two devices that restore it at once', async () => {
+  test('unlocks one of two devices that restore it at once', async () => {
     const receipt = await createAppleReceipt();
     const devices = [buyer, await createTestDevice()];
 
@@ -196,7 +196,7 @@ describe('one purchase on several identities', () => {
     ]);
   });
 
-  it('can be claimed again after its holder is erased', async () => {
+  test('can be claimed again after its holder is erased', async () => {
     const receipt = createPlayReceipt();
     const newDevice = await createTestDevice();
     await verifyReceipt(buyer, receipt);
@@ -216,13 +216,13 @@ describe('refunds', () => {
     await verifyReceipt(buyer, receipt);
   });
 
-  it("removes Pro on Apple's REFUND", async () => {
+  test("removes Pro on Apple's REFUND", async () => {
     await notifyApple('REFUND', receipt);
 
     expect(await readIsPro(buyer)).toBe(false);
   });
 
-  it('refuses the earlier receipt, even after its holder is erased', async () => {
+  test('refuses the earlier receipt, even after its holder is erased', async () => {
     await notifyApple('REFUND', receipt);
     await buyer.callFunction('deleteDeviceData', {});
 
@@ -232,7 +232,7 @@ describe('refunds', () => {
     );
   });
 
-  it('remembers a refund that precedes the first verification', async () => {
+  test('remembers a refund that precedes the first verification', async () => {
     const unclaimedReceipt = await createAppleReceipt();
     await notifyApple('REFUND', unclaimedReceipt);
 
@@ -242,14 +242,14 @@ describe('refunds', () => {
     );
   });
 
-  it('returns Pro on REFUND_REVERSED', async () => {
+  test('returns Pro on REFUND_REVERSED', async () => {
     await notifyApple('REFUND', receipt, Date.now() - 1000);
     await notifyApple('REFUND_REVERSED', receipt);
 
     expect(await readIsPro(buyer)).toBe(true);
   });
 
-  it('ignores a REFUND that is older than its reversal', async () => {
+  test('ignores a REFUND that is older than its reversal', async () => {
     const refundedAt = Date.now() - 1000;
     await notifyApple('REFUND_REVERSED', receipt);
     await notifyApple('REFUND', receipt, refundedAt);
@@ -257,7 +257,7 @@ describe('refunds', () => {
     expect(await readIsPro(buyer)).toBe(true);
   });
 
-  it('keeps Pro while another purchase is valid', async () => {
+  test('keeps Pro while another purchase is valid', async () => {
     await verifyReceipt(buyer, createPlayReceipt());
 
     await notifyApple('REFUND', receipt);
@@ -265,7 +265,7 @@ describe('refunds', () => {
     expect(await readIsPro(buyer)).toBe(true);
   });
 
-  it('refuses a forged notification', async () => {
+  test('refuses a forged notification', async () => {
     const foreignSigner = await createSigner(await createRoot());
 
     expect(
@@ -276,7 +276,7 @@ describe('refunds', () => {
     expect(await readIsPro(buyer)).toBe(true);
   });
 
-  it('removes Pro for a purchase that Play lists as voided', async () => {
+  test('removes Pro for a purchase that Play lists as voided', async () => {
     const playBuyer = await createTestDevice();
     const playReceipt = createPlayReceipt();
     await verifyReceipt(playBuyer, playReceipt);

@@ -14,7 +14,7 @@ describe.each([
     });
   }
 
-  it.each<Record<string, string>>([{}, {'X-Forwarded-Proto': 'http'}])(
+  test.each<Record<string, string>>([{}, {'X-Forwarded-Proto': 'http'}])(
     'refuses plain HTTP with headers %j',
     async headers => {
       const response = await sendRequest(headers);
@@ -26,7 +26,7 @@ describe.each([
     },
   );
 
-  it('serves HTTPS with HSTS', async () => {
+  test('serves HTTPS with HSTS', async () => {
     const response = await sendRequest({'X-Forwarded-Proto': 'https'});
 
     expect(response.status).toBe(httpsStatus);

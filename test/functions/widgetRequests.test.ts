@@ -12,7 +12,7 @@ import {
   createCountdown,
   createDaysSinceCounter,
   createUpDownCounter,
-  getLocalDate,
+  getRelativeDate,
 } from '../support/counterBuilders';
 import {createTestDevice} from '../support/testDevice';
 
@@ -22,7 +22,7 @@ const KOTLIN_CLIENT = readText(`${KOTLIN_ROOT}/widget/core/CounterApi.kt`);
 async function createWidgetClient() {
   const device = await createTestDevice({isPro: true});
   const {sendRequest} = await createApiClient(device, 'phone');
-  const today = getLocalDate({});
+  const today = getRelativeDate({});
 
   async function replayRequest(
     name: keyof typeof requests,

@@ -16,7 +16,7 @@ const LOCALE = createLocale({timeZone: 'Europe/Rome', uses24HourClock: true});
 const ALL_DAY = {targetLocalDateTime: '2027-06-12T00:00', isAllDay: true};
 
 describe('getCountdownFigures for 12 June, 15:00', () => {
-  it.each([
+  test.each([
     ['days', '04-30T20:41:33', '42 days, 18 hours, 18 minutes, 27 seconds'],
     [
       'weeks',
@@ -49,7 +49,7 @@ describe('getCountdownFigures for 12 June, 15:00', () => {
 });
 
 describe('describeSchedule', () => {
-  it.each<[Partial<Schedule>, string, string]>([
+  test.each<[Partial<Schedule>, string, string]>([
     [{}, 'Europe/Paris', 'Rome time'],
     [{}, 'Europe/London', '15:00 in Rome, where it happens'],
     [{}, 'Pacific/Auckland', 'Sat 15:00 in Rome, where it happens'],
@@ -68,7 +68,7 @@ describe('describeSchedule', () => {
 });
 
 describe('describeReachedEvent', () => {
-  it.each<[Partial<Schedule>, string, string]>([
+  test.each<[Partial<Schedule>, string, string]>([
     [{}, '06-12T15:00:30', 'Just now · Today, 15:00'],
     [{}, '06-12T17:14:00', '2 h 14 min ago · Today, 15:00'],
     [ALL_DAY, '06-12T17:14:00', 'Saturday, June 12, 2027'],
@@ -85,7 +85,7 @@ describe('describeReachedEvent', () => {
 });
 
 describe('describeRecurrence', () => {
-  it.each([
+  test.each([
     ['weekly', '2027-06-12', 'On Saturday'],
     ['monthly', '2027-01-31', 'On day 31, or the last day of a shorter month'],
     ['yearly', '2028-02-29', 'On Feb 29, or the day before in other years'],

@@ -22,7 +22,7 @@ function validateChanges(changes: Partial<CounterDraft>) {
 }
 
 describe('createDraft', () => {
-  it.each([
+  test.each([
     ['Europe/London', '2027-08-14T23:15:00Z', '2027-08-15'],
     ['America/Los_Angeles', '2027-08-16T03:00:00Z', '2027-08-15'],
   ])("starts a streak on the phone's date in %s", (timeZone, now, expected) => {
@@ -31,7 +31,7 @@ describe('createDraft', () => {
     expect(draft.startAt).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['08:00', '12:00'],
     ['15:20', '16:00'],
     ['23:10', '23:59'],
@@ -49,7 +49,7 @@ describe('createDraft', () => {
 });
 
 describe('validateDraft', () => {
-  it.each<[Partial<CounterDraft>, object]>([
+  test.each<[Partial<CounterDraft>, object]>([
     [{name: ' '}, {name: 'Enter a name'}],
     [{name: 'a'.repeat(61)}, {name: 'Use 60 characters or fewer'}],
     [{step: '0'}, {step: 'Must be from 1 to 1,000'}],
@@ -77,11 +77,11 @@ describe('validateDraft', () => {
     expect(validateChanges(changes).errors).toEqual(expected);
   });
 
-  it('ignores the fields of other types', () => {
+  test('ignores the fields of other types', () => {
     expect(validateChanges({type: 'countdown', step: 'x'}).errors).toEqual({});
   });
 
-  it('gives blank number fields their defaults', () => {
+  test('gives blank number fields their defaults', () => {
     expect(validateChanges({startValue: '', step: ' '}).settings).toMatchObject(
       {
         startValue: 0,
@@ -97,11 +97,11 @@ describe.each(COUNTER_TEMPLATES)('the template $name', template => {
     applyTemplate(BLANK_DRAFT, template),
   );
 
-  it('can be saved unchanged', () => {
+  test('can be saved unchanged', () => {
     expect(errors).toEqual({});
   });
 
-  it('has the same settings after loading them for editing', () => {
+  test('has the same settings after loading them for editing', () => {
     expect(validateChanges(fillDraft(BLANK_DRAFT, settings)).settings).toEqual(
       settings,
     );
@@ -109,7 +109,7 @@ describe.each(COUNTER_TEMPLATES)('the template $name', template => {
 });
 
 describe('applyTemplate', () => {
-  it('gives Attendance no min that could clamp an exit', () => {
+  test('gives Attendance no min that could clamp an exit', () => {
     const template = COUNTER_TEMPLATES.find(({name}) => name === 'Attendance')!;
 
     expect(
@@ -117,7 +117,7 @@ describe('applyTemplate', () => {
     ).toMatchObject({min: null});
   });
 
-  it.each([
+  test.each([
     ['Rome', 'Rome'],
     ['Birthday', 'Trip'],
   ])('turns the name %s into %s', (name, expected) => {
@@ -127,7 +127,7 @@ describe('applyTemplate', () => {
   });
 });
 
-it('listDraftReminders drops event reminders from a tally', () => {
+test('listDraftReminders drops event reminders from a tally', () => {
   const daily = {kind: 'daily', time: '09:00'} as const;
   const beforeEvent = {kind: 'before_event', offsetMinutes: 60} as const;
 
@@ -136,6 +136,6 @@ it('listDraftReminders drops event reminders from a tally', () => {
   ).toEqual([daily]);
 });
 
-it('pickLeastUsedColour skips the colours in use', () => {
+test('pickLeastUsedColour skips the colours in use', () => {
   expect(pickLeastUsedColour(['navy', 'rose', 'amber'])).toBe('orange');
 });

@@ -6,7 +6,7 @@ import {
 } from '../../lib/Helpers/timeZoneHelper';
 
 describe('searchTimeZones', () => {
-  it.each([
+  test.each([
     ['lisb', 'Europe/Lisbon'],
     ['  NEW   york ', 'America/New_York'],
     ['São Paulo', 'America/Sao_Paulo'],
@@ -27,18 +27,18 @@ describe('searchTimeZones', () => {
     expect(searchTimeZones(query)[0]?.timeZone).toBe(expected);
   });
 
-  it('names the city that matched', () => {
+  test('names the city that matched', () => {
     expect(searchTimeZones('milan')[0]).toMatchObject({
       city: 'Milan',
       description: 'Italy · Rome time',
     });
   });
 
-  it('finds nothing for an unknown place', () => {
+  test('finds nothing for an unknown place', () => {
     expect(searchTimeZones('Atlantis')).toEqual([]);
   });
 
-  it('returns only zones that the server accepts', () => {
+  test('returns only zones that the server accepts', () => {
     const refused = [...'abcdefghijklmnopqrstuvwxyz']
       .flatMap(letter => searchTimeZones(letter))
       .filter(({timeZone}) => !timeZoneSchema.safeParse(timeZone).success);
@@ -48,7 +48,7 @@ describe('searchTimeZones', () => {
 });
 
 describe('suggestTimeZones', () => {
-  it('lists a pinned zone first and once', () => {
+  test('lists a pinned zone first and once', () => {
     const zones = suggestTimeZones(['Asia/Tokyo', 'Asia/Tokyo']).map(
       ({timeZone}) => timeZone,
     );
@@ -58,7 +58,7 @@ describe('suggestTimeZones', () => {
 });
 
 describe('formatZoneOffset', () => {
-  it.each([
+  test.each([
     ['Europe/London', '2027-01-15', 'GMT'],
     ['Europe/London', '2027-07-15', 'GMT+1'],
     ['America/St_Johns', '2027-01-15', 'GMT−3:30'],

@@ -3,7 +3,7 @@ import {createTotalsReader} from '../../lib/Services/activityTotalsService';
 import {getPastNoon, insertEntries} from '../support/activityBuilders';
 import {
   createUpDownCounter,
-  getLocalDate,
+  getRelativeDate,
   TEST_TIME_ZONE,
 } from '../support/counterBuilders';
 import {startHeadlessPhone} from '../support/headlessPhone';
@@ -18,7 +18,7 @@ async function createWeekReader() {
     nowMs: getPastNoon(0),
   });
   const reader = createTotalsReader(phone.context, counterId);
-  const buckets = listChartBuckets('week', getLocalDate({}), TEST_TIME_ZONE);
+  const buckets = listChartBuckets('week', getRelativeDate({}), TEST_TIME_ZONE);
   return {
     fetchTotals: () => reader.fetchChartTotals(buckets),
     insertDeltas: (dayCount: number, deltas: number[]) =>

@@ -1,7 +1,4 @@
-import {
-  getInstant,
-  getLocalDateTime as getWallClockTime,
-} from '../../lib/Domain/calendarDate';
+import {getInstant, getLocalDateTime} from '../../lib/Domain/calendarDate';
 import type {CountdownCounter} from '../../lib/Domain/counter';
 import type {Reminder} from '../../lib/Domain/documents';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../lib/Domain/durations';
@@ -14,8 +11,8 @@ import {
   createCountdown,
   createDaysSinceCounter,
   createUpDownCounter,
-  getLocalDate,
-  getLocalDateTime,
+  getRelativeDate,
+  getRelativeDateTime,
 } from '../support/counterBuilders';
 import {startPhoneWithCounter} from '../support/headlessCounters';
 import type {HeadlessPhone} from '../support/headlessPhone';
@@ -61,7 +58,7 @@ describe('countdown triggers', () => {
     await saveReminders(phone.context, counterId, [DAY_BEFORE]);
     await waitForTriggerTimes(phone, [targetAt - DAY_MS, targetAt]);
 
-    const targetLocalDateTime = getLocalDateTime({days: 45});
+    const targetLocalDateTime = getRelativeDateTime({days: 45});
     await owner.callFunction('updateCounter', {counterId, targetLocalDateTime});
 
     const movedAt = getInstant(targetLocalDateTime, 'UTC');
@@ -176,7 +173,7 @@ describe('daily reminders', () => {
 
     await waitUntil(() => {
       const times = listTriggerTimes(phone).map(at =>
-        getWallClockTime(at, 'America/New_York').slice(11),
+        getLocalDateTime(at, 'America/New_York').slice(11),
       );
       expect(new Set(times)).toEqual(new Set(['15:00']));
     });
@@ -187,13 +184,13 @@ describe('streak milestones', () => {
   let milestoneDate: string;
 
   beforeEach(() => {
-    milestoneDate = getLocalDate({days: 5});
+    milestoneDate = getRelativeDate({days: 5});
   });
 
   async function setUpStreakIn(timeZone: string) {
     const device = await createTestDevice();
     const counterId = await createDaysSinceCounter(device, {
-      startAt: getLocalDate({days: -25}),
+      startAt: getRelativeDate({days: -25}),
     });
     const phone = await startPhoneWithCounter(counterId, {
       device,
@@ -247,7 +244,7 @@ describe('streak milestones', () => {
   test('skip those behind a streak that started 400 days ago', async () => {
     const device = await createTestDevice();
     const counterId = await createDaysSinceCounter(device, {
-      startAt: getLocalDate({days: -400}),
+      startAt: getRelativeDate({days: -400}),
     });
     const phone = await startPhoneWithCounter(counterId, {device});
 

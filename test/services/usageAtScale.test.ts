@@ -5,7 +5,7 @@ import {createTotalsReader} from '../../lib/Services/activityTotalsService';
 import {getPastNoon, insertEntries} from '../support/activityBuilders';
 import {
   createUpDownCounter,
-  getLocalDate,
+  getRelativeDate,
   TEST_TIME_ZONE,
 } from '../support/counterBuilders';
 import {startPhoneWithCounter} from '../support/headlessCounters';
@@ -59,7 +59,7 @@ test('opening Activity downloads one page of a long log', async () => {
 test('a chart downloads no entries', async () => {
   const {phone, counterId} = await startPhone(ENTRY_COUNT);
   const reader = createTotalsReader(phone.context, counterId);
-  const buckets = listChartBuckets('week', getLocalDate({}), TEST_TIME_ZONE);
+  const buckets = listChartBuckets('week', getRelativeDate({}), TEST_TIME_ZONE);
 
   const byteCount = await countDownloadedBytes(() =>
     reader.fetchChartTotals(buckets),

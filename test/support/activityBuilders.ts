@@ -3,14 +3,14 @@ import type {ActivityEntry} from '../../lib/Domain/documents';
 import {DAY_MS} from '../../lib/Domain/durations';
 import {createUuid} from '../../lib/Domain/random';
 import {adminFirestore} from '../../dev/emulatorAdmin';
-import {getLocalDate} from './counterBuilders';
+import {getRelativeDate} from './counterBuilders';
 
 type Actor = Pick<ActivityEntry, 'deviceId' | 'displayName'>;
 type EntryFields = Partial<ActivityEntry> & Pick<ActivityEntry, 'at'>;
 
 /** Returns noon UTC of the day `dayCount` days before today. */
 export function getPastNoon(dayCount: number): number {
-  return Date.parse(`${getLocalDate({days: -dayCount})}T12:00:00Z`);
+  return Date.parse(`${getRelativeDate({days: -dayCount})}T12:00:00Z`);
 }
 
 /** Stores one increment or decrement per item of `entries`. The counter's value stays as it is. */

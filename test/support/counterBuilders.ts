@@ -16,7 +16,7 @@ type Overrides<Type extends CounterType> = Partial<
 export const TEST_TIME_ZONE = 'UTC';
 
 /** Returns the `targetLocalDateTime` that lies `offset` from now. */
-export function getLocalDateTime(
+export function getRelativeDateTime(
   offset: DurationLike,
   zone = TEST_TIME_ZONE,
 ): string {
@@ -27,7 +27,7 @@ export function getLocalDateTime(
 }
 
 /** Returns the calendar date that lies `offset` from today, such as `{days: -12}`. */
-export function getLocalDate(
+export function getRelativeDate(
   offset: DurationLike,
   zone = TEST_TIME_ZONE,
 ): string {
@@ -63,7 +63,7 @@ export function createCountdown(
     type: 'countdown',
     name: 'Wedding',
     colour: 'rose',
-    targetLocalDateTime: getLocalDateTime({days: 30}),
+    targetLocalDateTime: getRelativeDateTime({days: 30}),
     timeZone: TEST_TIME_ZONE,
     ...overrides,
   });
@@ -79,7 +79,7 @@ export function createDaysSinceCounter(
     type: 'days_since',
     name: 'No sugar',
     colour: 'green',
-    startAt: getLocalDate({days: -12}),
+    startAt: getRelativeDate({days: -12}),
     timeZone: TEST_TIME_ZONE,
     ...overrides,
   });

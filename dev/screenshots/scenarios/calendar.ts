@@ -2,13 +2,13 @@ import {getInstant} from '../../../lib/Domain/calendarDate';
 import {
   createCountdown,
   createDaysSinceCounter,
-  getLocalDate,
+  getRelativeDate,
   TEST_TIME_ZONE,
 } from '../../../test/support/counterBuilders';
 import {createTestDevice} from '../../../test/support/testDevice';
 import type {Scenarios} from '../scenario';
 
-const MONTH = getLocalDate({months: 1}).slice(0, 7);
+const MONTH = getRelativeDate({months: 1}).slice(0, 7);
 
 export default {
   async filled(openPhone) {
@@ -16,7 +16,7 @@ export default {
     await createDaysSinceCounter(device, {
       name: 'Smoke-free',
       icon: 'seedling',
-      startAt: getLocalDate({days: 0}),
+      startAt: getRelativeDate({days: 0}),
       milestones: [30, 40],
     });
     await createCountdown(device, {

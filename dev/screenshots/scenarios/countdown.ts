@@ -4,7 +4,7 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../lib/Domain/durations';
 import type {BrowserPhoneOptions} from '../../../test/support/browser/browserPhone';
 import {
   createCountdown,
-  getLocalDate,
+  getRelativeDate,
   TEST_TIME_ZONE,
 } from '../../../test/support/counterBuilders';
 import {createTestDevice} from '../../../test/support/testDevice';
@@ -13,7 +13,7 @@ import type {OpenPhone, ScenarioPhone, Scenarios} from '../scenario';
 
 const LONGEST_NAME =
   "Grandma Wilhelmina and Grandpa Bartholomew's golden wedding!";
-const EVENT_DATE = getLocalDate({days: 30});
+const EVENT_DATE = getRelativeDate({days: 30});
 const EVENT_MS = getInstant(`${EVENT_DATE}T19:30`, TEST_TIME_ZONE);
 
 async function openCounter({page}: ScenarioPhone, name: string) {

@@ -13,7 +13,7 @@ import {
   applyDeltas,
   createDaysSinceCounter,
   createUpDownCounter,
-  getLocalDate,
+  getRelativeDate,
 } from '../../../test/support/counterBuilders';
 import {createTestDevice} from '../../../test/support/testDevice';
 import {waitUntil} from '../../../test/support/waitUntil';
@@ -207,13 +207,13 @@ export default {
       name: 'Smoke-free',
       icon: 'seedling',
       background: 'mountains',
-      startAt: getLocalDate({days: -220}),
+      startAt: getRelativeDate({days: -220}),
     });
     for (const days of [-199, -87]) {
       await sam.callFunction('resetCounter', {
         counterId,
         opId: createUuid(),
-        localDate: getLocalDate({days}),
+        localDate: getRelativeDate({days}),
       });
     }
     const {page, capture} = await openPhone({device: sam});
@@ -237,7 +237,7 @@ export default {
       colour: 'rose',
       icon: 'ring',
       background: 'blossoms',
-      startAt: getLocalDate({years: -60}),
+      startAt: getRelativeDate({years: -60}),
     });
     const {page, capture} = await openPhone({device: sam});
     await openCounter(page, 'Married');

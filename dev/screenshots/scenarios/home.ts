@@ -5,8 +5,8 @@ import {
   createCountdown,
   createDaysSinceCounter,
   createUpDownCounter,
-  getLocalDate,
-  getLocalDateTime,
+  getRelativeDate,
+  getRelativeDateTime,
 } from '../../../test/support/counterBuilders';
 import {createTestDevice} from '../../../test/support/testDevice';
 import {createGroup} from '../../../test/support/groupBuilders';
@@ -92,7 +92,7 @@ export default {
       name: LONGEST_NAME,
       colour: 'amber',
       background: 'blossoms',
-      targetLocalDateTime: getLocalDateTime({years: 100}),
+      targetLocalDateTime: getRelativeDateTime({years: 100}),
     });
     await createUpDownCounter(sam, {
       name: LONGEST_NAME,
@@ -125,14 +125,14 @@ export default {
       icon: 'rocket',
       background: 'stars',
       isAllDay: true,
-      targetLocalDateTime: `${getLocalDate({})}T00:00`,
+      targetLocalDateTime: `${getRelativeDate({})}T00:00`,
     });
     await createCountdown(sam, {
       name: 'Book club',
       colour: 'orange',
       icon: 'book',
       recurrence: 'monthly',
-      targetLocalDateTime: getLocalDateTime({hours: -2}),
+      targetLocalDateTime: getRelativeDateTime({hours: -2}),
     });
     const {page, capture} = await openPhone({device: sam});
     const searchField = page.getByRole('textbox', {name: 'Search counters'});

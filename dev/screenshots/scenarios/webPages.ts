@@ -8,7 +8,7 @@ import {
   createCountdown,
   createDaysSinceCounter,
   createUpDownCounter,
-  getLocalDateTime,
+  getRelativeDateTime,
 } from '../../../test/support/counterBuilders';
 import {
   createTestDevice,
@@ -47,7 +47,7 @@ export default {
         name: "Mia & Jon's wedding",
         icon: 'heart',
         background: 'waves',
-        targetLocalDateTime: `${getLocalDateTime({days: 43}).slice(0, 10)}T16:00`,
+        targetLocalDateTime: `${getRelativeDateTime({days: 43}).slice(0, 10)}T16:00`,
         timeZone: 'Europe/Rome',
       }),
       streak: await createDaysSinceCounter(owner, {

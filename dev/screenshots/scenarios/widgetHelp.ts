@@ -3,8 +3,8 @@ import {
   createCountdown,
   createDaysSinceCounter,
   createUpDownCounter,
-  getLocalDate,
-  getLocalDateTime,
+  getRelativeDate,
+  getRelativeDateTime,
 } from '../../../test/support/counterBuilders';
 import {createTestDevice, setPro} from '../../../test/support/testDevice';
 import {createSampleCounters} from '../../seed/sampleCounters';
@@ -40,11 +40,11 @@ export default {
     await createUpDownCounter(device, {name, startValue: -MAX_VALUE});
     await createCountdown(device, {
       name,
-      targetLocalDateTime: getLocalDateTime({years: 150}),
+      targetLocalDateTime: getRelativeDateTime({years: 150}),
     });
     await createDaysSinceCounter(device, {
       name,
-      startAt: getLocalDate({years: -100}),
+      startAt: getRelativeDate({years: -100}),
     });
     const phone = await openPhone({device});
     await openWidgetHelp(phone);

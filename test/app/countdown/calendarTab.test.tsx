@@ -31,7 +31,7 @@ async function renderFilledCalendar() {
   return phone;
 }
 
-it("lists the month's events and anniversaries", async () => {
+test("lists the month's events and anniversaries", async () => {
   const {screen} = await renderFilledCalendar();
 
   expect(await screen.findByLabelText(/^Wedding, 5 days, /)).toBeOnTheScreen();
@@ -40,7 +40,7 @@ it("lists the month's events and anniversaries", async () => {
   ).toBeOnTheScreen();
 });
 
-it('lists only the pressed day', async () => {
+test('lists only the pressed day', async () => {
   const phone = await renderFilledCalendar();
 
   await pressControl(phone, /June 20, /);
@@ -50,7 +50,7 @@ it('lists only the pressed day', async () => {
   expect(phone.screen.queryByText('Wedding')).toBeNull();
 });
 
-it('opens the counter of a row', async () => {
+test('opens the counter of a row', async () => {
   const phone = await renderFilledCalendar();
 
   await pressControl(phone, /^Wedding, /);
@@ -58,7 +58,7 @@ it('opens the counter of a row', async () => {
   expect(await phone.screen.findByLabelText('5 days to go')).toBeOnTheScreen();
 });
 
-it('shows an empty month, and returns with Today', async () => {
+test('shows an empty month, and returns with Today', async () => {
   const phone = await renderFilledCalendar();
 
   await pressControl(phone, 'Next month');
@@ -71,7 +71,7 @@ it('shows an empty month, and returns with Today', async () => {
   ).toBeOnTheScreen();
 });
 
-it('creates a countdown on the selected day', async () => {
+test('creates a countdown on the selected day', async () => {
   const phone = await renderCalendar(await createTestDevice());
   await pressControl(phone, /June 25, /);
   await phone.screen.findByText('Nothing on this day');
@@ -85,7 +85,7 @@ it('creates a countdown on the selected day', async () => {
   });
 });
 
-it.each([
+test.each([
   [0, 'SMTWTFS'],
   [1, 'MTWTFSS'],
 ])(

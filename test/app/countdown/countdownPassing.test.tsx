@@ -17,7 +17,7 @@ import {
 import {
   addMember,
   createCountdown,
-  getLocalDate,
+  getRelativeDate,
 } from '../../support/counterBuilders';
 import {
   openCounter,
@@ -40,12 +40,12 @@ async function createPassedCountdown() {
   ]);
   const counterId = await createCountdown(owner);
   await addMember(owner, counterId, viewer, 'viewer');
-  await backdateEvent(counterId, getLocalDate({days: -12}));
+  await backdateEvent(counterId, getRelativeDate({days: -12}));
   return {owner, viewer, counterId};
 }
 
 describe('at zero', () => {
-  it('turns to Event passed by itself, with confetti and a haptic', async () => {
+  test('turns to Event passed by itself, with confetti and a haptic', async () => {
     const {phone} = await renderCountdown({nowMs: WEDDING_MS - HOUR_MS});
 
     advanceClock(phone, WEDDING_MS - 2 * SECOND_MS);
@@ -55,7 +55,7 @@ describe('at zero', () => {
     expect(phone.haptics.playedKinds).toContain('success');
   });
 
-  it('plays no confetti when the counter is opened again', async () => {
+  test('plays no confetti when the counter is opened again', async () => {
     const {phone, counterId} = await renderCountdown({nowMs: WEDDING_MS});
     await waitUntil(() => queryConfetti(phone));
 
@@ -67,7 +67,7 @@ describe('at zero', () => {
 });
 
 describe('a phone with a wrong clock', () => {
-  it('keeps counting when its clock is past the event', async () => {
+  test('keeps counting when its clock is past the event', async () => {
     const {phone} = await renderCountdown({
       nowMs: WEDDING_MS - 10 * MINUTE_MS,
       clockSkewMs: 20 * MINUTE_MS,
@@ -78,7 +78,7 @@ describe('a phone with a wrong clock', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows Event passed when its clock is before the event', async () => {
+  test('shows Event passed when its clock is before the event', async () => {
     const {phone} = await renderCountdown({
       nowMs: WEDDING_MS,
       clockSkewMs: -20 * MINUTE_MS,
@@ -88,7 +88,7 @@ describe('a phone with a wrong clock', () => {
   });
 });
 
-it('shows the time since the event', async () => {
+test('shows the time since the event', async () => {
   const {phone} = await renderCountdown({nowMs: WEDDING_MS + 2.25 * HOUR_MS});
 
   expect(
@@ -96,7 +96,7 @@ it('shows the time since the event', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows Today on the date of an all-day event, then Event passed', async () => {
+test('shows Today on the date of an all-day event, then Event passed', async () => {
   const {phone} = await renderCountdown({nowMs: WEDDING_MS}, {isAllDay: true});
   expect(phone.screen.getByRole('heading', {name: 'Today'})).toBeOnTheScreen();
 
@@ -105,7 +105,7 @@ it('shows Today on the date of an all-day event, then Event passed', async () =>
   expect(await phone.screen.findByText('Event passed')).toBeOnTheScreen();
 });
 
-it('shows the next date of a repeat for a day, then counts down to it', async () => {
+test('shows the next date of a repeat for a day, then counts down to it', async () => {
   const {phone} = await renderCountdown(
     {nowMs: WEDDING_MS + HOUR_MS},
     {recurrence: 'weekly'},
@@ -118,7 +118,7 @@ it('shows the next date of a repeat for a day, then counts down to it', async ()
 });
 
 describe('after the event', () => {
-  it('the owner can pick a new date', async () => {
+  test('the owner can pick a new date', async () => {
     const {owner, counterId} = await createPassedCountdown();
     const phone = await renderCounter(owner, counterId);
 
@@ -129,10 +129,10 @@ describe('after the event', () => {
     });
   });
 
-  it('the owner can count the days since, keeping members and history', async () => {
+  test('the owner can count the days since, keeping members and history', async () => {
     const {owner, counterId} = await createPassedCountdown();
     const phone = await renderCounter(owner, counterId, {
-      nowMs: Date.parse(`${getLocalDate({days: 0})}T12:00:00Z`),
+      nowMs: Date.parse(`${getRelativeDate({days: 0})}T12:00:00Z`),
     });
 
     await pressControl(phone, 'Count the days since');
@@ -147,7 +147,7 @@ describe('after the event', () => {
     ]);
   });
 
-  it('a viewer is offered neither', async () => {
+  test('a viewer is offered neither', async () => {
     const {viewer, counterId} = await createPassedCountdown();
 
     const {screen} = await renderCounter(viewer, counterId);

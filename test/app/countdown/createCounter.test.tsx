@@ -7,7 +7,7 @@ import {
   renderNewCounterForm,
   saveForm,
 } from '../../support/countdownScreen';
-import {getLocalDate} from '../../support/counterBuilders';
+import {getRelativeDate} from '../../support/counterBuilders';
 import {pressControl, typeText} from '../../support/counterScreen';
 import type {PhoneOptions} from '../../support/testPhone';
 import {waitUntil} from '../../support/waitUntil';
@@ -20,7 +20,7 @@ async function renderNamedForm(typeLabel: string, options?: PhoneOptions) {
 }
 
 describe('a new countdown', () => {
-  it("needs only a name and a date, and takes the phone's zone", async () => {
+  test("needs only a name and a date, and takes the phone's zone", async () => {
     const phone = await renderNamedForm('Countdown', {
       locale: {timeZone: 'Asia/Tokyo'},
     });
@@ -34,7 +34,7 @@ describe('a new countdown', () => {
     });
   });
 
-  it('stores the picked time, zone and repeat', async () => {
+  test('stores the picked time, zone and repeat', async () => {
     const phone = await renderNamedForm('Countdown');
     await pickValue(phone, /^Date, /, `${NEXT_YEAR}-06-12`);
     await pickValue(phone, /^Time, /, '15:00');
@@ -51,7 +51,7 @@ describe('a new countdown', () => {
     });
   });
 
-  it('can last all of today', async () => {
+  test('can last all of today', async () => {
     const today = `${NEXT_YEAR}-06-12`;
     const phone = await renderNamedForm('Countdown', {
       nowMs: Date.parse(`${today}T18:00:00Z`),
@@ -65,9 +65,9 @@ describe('a new countdown', () => {
     });
   });
 
-  it('refuses a past date beside the field', async () => {
+  test('refuses a past date beside the field', async () => {
     const phone = await renderNamedForm('Countdown');
-    await pickValue(phone, /^Date, /, getLocalDate({days: -3}));
+    await pickValue(phone, /^Date, /, getRelativeDate({days: -3}));
 
     await pressControl(phone, 'Save');
 
@@ -75,7 +75,7 @@ describe('a new countdown', () => {
     expect(phone.network.countCalls('createCounter')).toBe(0);
   });
 
-  it('previews the name and remaining time while they are entered', async () => {
+  test('previews the name and remaining time while they are entered', async () => {
     const phone = await renderNamedForm('Countdown', {
       nowMs: Date.parse(`${NEXT_YEAR}-06-02T06:00:00Z`),
     });
@@ -87,7 +87,7 @@ describe('a new countdown', () => {
     ).toBeOnTheScreen();
   });
 
-  it('stores its reminders', async () => {
+  test('stores its reminders', async () => {
     const phone = await renderNamedForm('Countdown');
     await pressControl(phone, /^Remind me, /);
     await pressControl(phone, '1 day before', 'checkbox');
@@ -104,7 +104,7 @@ describe('a new countdown', () => {
 });
 
 describe('a new up/down counter', () => {
-  it("reads numbers in the phone's locale", async () => {
+  test("reads numbers in the phone's locale", async () => {
     const phone = await renderNamedForm('Up / down', {
       locale: {languageTag: 'de-DE'},
     });
@@ -114,7 +114,7 @@ describe('a new up/down counter', () => {
     expect(await saveForm(phone)).toMatchObject({value: -5, max: 1500});
   });
 
-  it('shows each error on Save and keeps what was typed', async () => {
+  test('shows each error on Save and keeps what was typed', async () => {
     const {phone} = await renderNewCounterForm();
     await typeText(phone, 'Target', '744644464643377976767');
 
@@ -129,7 +129,7 @@ describe('a new up/down counter', () => {
 });
 
 describe('a new days-since counter', () => {
-  it('stores the picked start date and edited milestones', async () => {
+  test('stores the picked start date and edited milestones', async () => {
     const phone = await renderNamedForm('Days since');
     await pickValue(phone, /^Start date, /, '2020-02-29');
     await pressControl(phone, 'Remove 7 days');
@@ -143,7 +143,7 @@ describe('a new days-since counter', () => {
 });
 
 describe('every new counter', () => {
-  it('stores its colour, icon and background', async () => {
+  test('stores its colour, icon and background', async () => {
     const phone = await renderNamedForm('Up / down');
     await pressControl(phone, 'Teal', 'radio');
     await pressControl(phone, /^Icon, /);
@@ -158,7 +158,7 @@ describe('every new counter', () => {
     });
   });
 
-  it('can start from a template', async () => {
+  test('can start from a template', async () => {
     const {phone} = await renderNewCounterForm();
     await pressControl(phone, 'Start from Birthday');
     await phone.screen.findByDisplayValue('Birthday');
@@ -172,7 +172,7 @@ describe('every new counter', () => {
     });
   });
 
-  it('stays in the form while offline, and saves after reconnecting', async () => {
+  test('stays in the form while offline, and saves after reconnecting', async () => {
     const phone = await renderNamedForm('Up / down');
     phone.goOffline();
     await phone.screen.findByText(/Connect to save this counter/);
@@ -184,7 +184,7 @@ describe('every new counter', () => {
     expect(await saveForm(phone)).toMatchObject({name: 'Lisbon'});
   });
 
-  it('is created once, with the latest values, after a lost response', async () => {
+  test('is created once, with the latest values, after a lost response', async () => {
     const phone = await renderNamedForm('Up / down');
     const restoreResponses = phone.network.dropResponses('createCounter');
     await pressControl(phone, 'Save');
@@ -198,7 +198,7 @@ describe('every new counter', () => {
 });
 
 describe('leaving the form', () => {
-  it('asks nothing while it is untouched', async () => {
+  test('asks nothing while it is untouched', async () => {
     const {phone} = await renderNewCounterForm();
 
     await pressControl(phone, 'Cancel');
@@ -206,7 +206,7 @@ describe('leaving the form', () => {
     expect(await phone.screen.findByText('No counters yet')).toBeOnTheScreen();
   });
 
-  it('keeps the input after Keep editing', async () => {
+  test('keeps the input after Keep editing', async () => {
     const phone = await renderNamedForm('Up / down');
     await pressControl(phone, 'Cancel');
 
@@ -215,7 +215,7 @@ describe('leaving the form', () => {
     expect(await phone.screen.findByDisplayValue('Lisbon')).toBeOnTheScreen();
   });
 
-  it("asks first on Android's back button", async () => {
+  test("asks first on Android's back button", async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const phone = await renderNamedForm('Up / down');
 
@@ -228,7 +228,7 @@ describe('leaving the form', () => {
     ).toBeOnTheScreen();
   });
 
-  it('stores nothing after Discard', async () => {
+  test('stores nothing after Discard', async () => {
     const phone = await renderNamedForm('Up / down');
     await pressControl(phone, 'Cancel');
 

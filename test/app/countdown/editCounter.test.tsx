@@ -14,7 +14,7 @@ import {
 import {
   addMember,
   createCountdown,
-  getLocalDate,
+  getRelativeDate,
 } from '../../support/counterBuilders';
 import {
   pressControl,
@@ -27,7 +27,7 @@ import {renderApp} from '../../support/renderApp';
 import {createTestDevice} from '../../support/testDevice';
 import {waitUntil} from '../../support/waitUntil';
 
-it('clears a bound whose field is emptied', async () => {
+test('clears a bound whose field is emptied', async () => {
   const {phone} = await renderUpDownCounter({step: 5, max: 50});
   await openEditForm(phone);
 
@@ -36,7 +36,7 @@ it('clears a bound whose field is emptied', async () => {
   expect(await saveForm(phone)).toMatchObject({step: 5, max: null});
 });
 
-it('keeps a change that another phone made while the form was open', async () => {
+test('keeps a change that another phone made while the form was open', async () => {
   const {phone, owner, counterId} = await renderUpDownCounter();
   await openEditForm(phone);
   await owner.callFunction('updateCounter', {counterId, step: 7});
@@ -46,7 +46,7 @@ it('keeps a change that another phone made while the form was open', async () =>
   expect(await saveForm(phone)).toMatchObject({name: 'Squats', step: 7});
 });
 
-it('moves the counter to the picked group', async () => {
+test('moves the counter to the picked group', async () => {
   const {phone, owner, counterId} = await renderUpDownCounter();
   const groupId = await createGroup(owner, 'Gym');
   await openEditForm(phone);
@@ -62,9 +62,9 @@ it('moves the counter to the picked group', async () => {
   );
 });
 
-it('renames a passed event', async () => {
+test('renames a passed event', async () => {
   const {phone, counterId} = await renderCountdown();
-  await backdateEvent(counterId, getLocalDate({days: -3}));
+  await backdateEvent(counterId, getRelativeDate({days: -3}));
   await phone.screen.findByText('Event passed');
   await openEditForm(phone);
 
@@ -73,7 +73,7 @@ it('renames a passed event', async () => {
   expect(await saveForm(phone)).toMatchObject({name: 'Our day'});
 });
 
-it("shows a moved date on another member's open screen and calendar", async () => {
+test("shows a moved date on another member's open screen and calendar", async () => {
   const nowMs = WEDDING_MS - 5.5 * DAY_MS;
   const [owner, guest] = await Promise.all([
     createTestDevice(),

@@ -4,7 +4,7 @@ import {createDaysSinceCounter} from '../../support/counterBuilders';
 import {renderCounter} from '../../support/counterScreen';
 import {createTestDevice} from '../../support/testDevice';
 
-it('advances a streak at local midnight while the app stays open', async () => {
+test('advances a streak at local midnight while the app stays open', async () => {
   const owner = await createTestDevice();
   const counterId = await createDaysSinceCounter(owner, {
     startAt: '2024-03-19',

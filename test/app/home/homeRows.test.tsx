@@ -8,8 +8,8 @@ import {
   createCountdown,
   createDaysSinceCounter,
   createUpDownCounter,
-  getLocalDate,
-  getLocalDateTime,
+  getRelativeDate,
+  getRelativeDateTime,
 } from '../../support/counterBuilders';
 import {renderApp} from '../../support/renderApp';
 import {pressControl, waitForServerValue} from '../../support/counterScreen';
@@ -164,11 +164,11 @@ describe('date rows', () => {
     const device = await createTestDevice();
     await createCountdown(device, {
       name: 'Concert',
-      targetLocalDateTime: getLocalDateTime({days: 1}),
+      targetLocalDateTime: getRelativeDateTime({days: 1}),
     });
     await createCountdown(device, {
       name: 'Trip',
-      targetLocalDateTime: getLocalDateTime({days: 20}),
+      targetLocalDateTime: getRelativeDateTime({days: 20}),
     });
     const phone = await renderApp({device});
     await findRow(phone, 'Concert');
@@ -201,7 +201,7 @@ describe('date rows', () => {
 
   test('advances a streak across midnight', async () => {
     const device = await createTestDevice();
-    const startAt = getLocalDate({days: -12});
+    const startAt = getRelativeDate({days: -12});
     await createDaysSinceCounter(device, {name: 'No sugar', startAt});
     const phone = await renderApp({
       device,

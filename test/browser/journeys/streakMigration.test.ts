@@ -4,7 +4,7 @@ import {
   selectTab,
   waitForText,
 } from '../../support/browser/gestures';
-import {getLocalDate} from '../../support/counterBuilders';
+import {getRelativeDate} from '../../support/counterBuilders';
 import {
   fillField,
   installApp,
@@ -20,7 +20,11 @@ test('a 400-day streak moves to a new phone, and deleting the data clears both p
   await pressButton(oldPhone.page, 'Create');
   await oldPhone.page.getByRole('radio', {name: 'Days since'}).click();
   await fillField(oldPhone.page, 'Name', 'Smoke-free');
-  await pickDateTime(oldPhone.page, 'Start date', getLocalDate({days: -400}));
+  await pickDateTime(
+    oldPhone.page,
+    'Start date',
+    getRelativeDate({days: -400}),
+  );
   await pressButton(oldPhone.page, 'Save');
   await oldPhone.page.getByRole('group', {name: STREAK_LABEL}).waitFor();
   await pressButton(oldPhone.page, 'Back');
