@@ -189,6 +189,18 @@ describe('CSV export', () => {
     expect(phone.shareSheet.sharedFiles[0]?.fileName).toBe('Push-ups.csv');
   });
 
+  test('does not blame the connection when the share sheet fails', async () => {
+    const {phone} = await renderUpDownCounter();
+    jest.spyOn(phone.shareSheet, 'shareFile').mockRejectedValue(new Error());
+    await pressControl(phone, 'More');
+
+    await pressControl(phone, /^Export CSV/);
+
+    expect(
+      await phone.screen.findByText("Couldn't create the file. Try again."),
+    ).toBeOnTheScreen();
+  });
+
   test('says that it needs a connection', async () => {
     const {phone} = await renderUpDownCounter();
     phone.goOffline();

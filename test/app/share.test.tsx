@@ -75,6 +75,19 @@ test('hands the link to the share sheet', async () => {
   ]);
 });
 
+test('offers the link when the share sheet fails', async () => {
+  const {phone} = await renderShareScreen();
+  jest.spyOn(phone.shareSheet, 'shareText').mockRejectedValue(new Error());
+
+  await pressControl(phone, 'Share');
+
+  expect(
+    await phone.screen.findByText(
+      "Couldn't share the invite. Copy the link instead.",
+    ),
+  ).toBeOnTheScreen();
+});
+
 test('keeps a counter name as text in the mail composer', async () => {
   const {phone} = await renderShareScreen('A&bcc=x@example.com');
 
