@@ -9,7 +9,6 @@ export * from './Chip';
 export * from './CodeBlock';
 export * from './Confetti';
 export * from './CounterCard';
-export * from '../../styles/counterIcons';
 export * from './CounterRow';
 export * from './EmptyState';
 export * from './FeatureRow';

@@ -6,7 +6,8 @@ import {
 } from '../../../lib/Domain/appearance';
 import {capitalizeText} from '../../../lib/Helpers/textHelper';
 import {RADII, useAccentColours} from '../../../styles';
-import {COUNTER_ICONS, Icon, ScalePressable, Sheet} from '../../Controls';
+import {COUNTER_ICONS} from '../../../styles/counterIcons';
+import {Icon, ScalePressable, Sheet} from '../../Controls';
 
 interface Props {
   isVisible: boolean;

@@ -2,12 +2,8 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MAX_COUNTER_NAME_LENGTH} from '../../../lib/Domain/limits';
 import {getDraftIcon} from '../../../lib/Helpers/counterDraftHelper';
-import {
-  COUNTER_ICONS,
-  IconTile,
-  ScalePressable,
-  TextField,
-} from '../../Controls';
+import {COUNTER_ICONS} from '../../../styles/counterIcons';
+import {IconTile, ScalePressable, TextField} from '../../Controls';
 import {getIconLabel, IconSheet} from './IconSheet';
 import type {DraftFieldProps} from './useCounterForm';
 

@@ -4,7 +4,8 @@ import {
   COUNTER_TEMPLATES,
 } from '../../../lib/Helpers/counterTemplateHelper';
 import {SCREEN_MARGIN} from '../../../styles';
-import {AppText, Chip, COUNTER_ICONS} from '../../Controls';
+import {COUNTER_ICONS} from '../../../styles/counterIcons';
+import {AppText, Chip} from '../../Controls';
 import type {DraftFieldProps} from './useCounterForm';
 
 export function TemplateChips({draft, onChange}: DraftFieldProps) {

@@ -2,7 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {DEFAULT_ICONS} from '../../../lib/Domain/appearance';
 import {COUNTER_TYPES} from '../../../lib/Domain/counter';
 import {COUNTER_TYPE_LABELS} from '../../../lib/Helpers/counterSummaryHelper';
-import {COUNTER_ICONS, TileButton} from '../../Controls';
+import {COUNTER_ICONS} from '../../../styles/counterIcons';
+import {TileButton} from '../../Controls';
 import type {DraftFieldProps} from './useCounterForm';
 
 export function TypePicker({draft, onChange}: DraftFieldProps) {

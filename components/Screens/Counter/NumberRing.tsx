@@ -1,13 +1,8 @@
 import {StyleSheet} from 'react-native';
 import type {IconName} from '../../../lib/Domain/appearance';
 import {GRADIENT_COLOURS, MAX_DISPLAY_FONT_SCALE} from '../../../styles';
-import {
-  AppText,
-  COUNTER_ICONS,
-  Icon,
-  ProgressRing,
-  RollingNumber,
-} from '../../Controls';
+import {COUNTER_ICONS} from '../../../styles/counterIcons';
+import {AppText, Icon, ProgressRing, RollingNumber} from '../../Controls';
 
 interface Props {
   size: number;

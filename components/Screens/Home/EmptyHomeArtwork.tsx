@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {createThemedStyles, GRADIENT_COLOURS} from '../../../styles';
-import {COUNTER_ICONS, GradientSurface, Icon} from '../../Controls';
+import {COUNTER_ICONS} from '../../../styles/counterIcons';
+import {GradientSurface, Icon} from '../../Controls';
 
 /** Three fanned cards, one for each type of counter. */
 export function EmptyHomeArtwork() {

@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import type {CounterAppearance} from '../../../lib/Domain/counter';
 import type {WidgetDisplay} from '../../../lib/Domain/widgetDisplay';
 import {GRADIENT_COLOURS, PALETTES, RADII} from '../../../styles';
+import {COUNTER_ICONS} from '../../../styles/counterIcons';
 import {
   AppText,
-  COUNTER_ICONS,
   FittedValue,
   GradientSurface,
   Icon,

@@ -8,13 +8,8 @@ import type {CountdownInfo} from '../../../../lib/Domain/counter';
 import {describeReachedEvent} from '../../../../lib/Helpers/countdownHelper';
 import {formatOccurrence} from '../../../../lib/Helpers/dateTimeHelper';
 import {GRADIENT_COLOURS} from '../../../../styles';
-import {
-  AppText,
-  COUNTER_ICONS,
-  Icon,
-  Pill,
-  ProgressRing,
-} from '../../../Controls';
+import {COUNTER_ICONS} from '../../../../styles/counterIcons';
+import {AppText, Icon, Pill, ProgressRing} from '../../../Controls';
 import {useLocale} from '../../../Hooks/storeHooks';
 
 interface Props {
