@@ -1,6 +1,6 @@
-import {useEffect} from 'react';
 import type {ScreenProps} from '../../../types/navigation';
 import {useCounterEntry} from '../../Hooks/storeHooks';
+import {useAutoClose} from '../../Hooks/useAutoClose';
 import {useKeepAwake} from '../../Hooks/useKeepAwake';
 import {FullScreenCountdown} from './FullScreenCountdown';
 
@@ -12,11 +12,7 @@ export function FullScreenCountdownModal({navigation, route}: Props) {
   const isCountdown = counter?.type === 'countdown';
   useKeepAwake();
 
-  useEffect(() => {
-    if (!isCountdown) {
-      navigation.goBack();
-    }
-  }, [isCountdown, navigation]);
+  useAutoClose(!isCountdown);
 
   return isCountdown ? (
     <FullScreenCountdown counter={counter} onClose={navigation.goBack} />

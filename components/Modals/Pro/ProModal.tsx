@@ -6,6 +6,7 @@ import type {ScreenProps} from '../../../types/navigation';
 import {Button, HeroScreen} from '../../Controls';
 import {useIsPro} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
+import {useAutoClose} from '../../Hooks/useAutoClose';
 import {ProBenefits} from './ProBenefits';
 import {ProHero} from './ProHero';
 import {PurchasePanel} from './PurchasePanel';
@@ -26,12 +27,7 @@ export function ProModal({navigation}: ScreenProps<'Pro'>) {
   );
 
   // Also covers a pending purchase that completes while the screen is open.
-  const shouldResume = isPro && !wasPro && reason !== null;
-  useEffect(() => {
-    if (shouldResume) {
-      navigation.goBack();
-    }
-  }, [navigation, shouldResume]);
+  useAutoClose(isPro && !wasPro && reason !== null);
 
   return (
     <HeroScreen

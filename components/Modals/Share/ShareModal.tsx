@@ -1,5 +1,5 @@
 import {faCrown} from '@fortawesome/free-solid-svg-icons/faCrown';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {INVITE_ROLES, type InviteRole} from '../../../lib/Domain/documents';
 import {FREE_MEMBER_LIMIT} from '../../../lib/Domain/limits';
@@ -19,6 +19,7 @@ import {
 } from '../../Controls';
 import {useCounterEntry, useIsPro, useLocale} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
+import {useAutoClose} from '../../Hooks/useAutoClose';
 import {MemberList} from '../../Screens/Counter/Members/MemberList';
 import {InviteLinkPanel} from './InviteLinkPanel';
 
@@ -37,11 +38,7 @@ export function ShareModal({navigation, route}: Props) {
   const [role, setRole] = useState<InviteRole>('editor');
 
   const isOwner = entry?.membership.role === 'owner';
-  useEffect(() => {
-    if (!isOwner) {
-      navigation.goBack();
-    }
-  }, [isOwner, navigation]);
+  useAutoClose(!isOwner);
   if (!entry || !isOwner) {
     return null;
   }
