@@ -5,6 +5,7 @@ import {
   renderCountdown,
   WEDDING_MS,
 } from '../../support/countdownScreen';
+import {createUpDownCounter} from '../../support/counterBuilders';
 import {openCounter, pressControl} from '../../support/counterScreen';
 import {waitUntil} from '../../support/waitUntil';
 
@@ -91,6 +92,22 @@ describe('full screen', () => {
     expect(
       phone.haptics.playedKinds.filter(kind => kind === 'success'),
     ).toHaveLength(1);
+  });
+
+  it('leaves a screen above it open when the counter is deleted', async () => {
+    const {phone, owner, counterId} = await renderCountdown();
+    const otherId = await createUpDownCounter(owner);
+    await pressControl(phone, 'Full screen');
+    await phone.screen.findByLabelText('Close full screen');
+    phone.links.fireUrl(`countalong://counter/${otherId}`);
+    await phone.screen.findByTestId('counter-value');
+
+    await owner.callFunction('deleteCounter', {counterId});
+    await phone.screen.findByText('Counter removed', {
+      includeHiddenElements: true,
+    });
+
+    expect(phone.screen.getByTestId('counter-value')).toBeOnTheScreen();
   });
 
   it('closes when the counter is deleted', async () => {
