@@ -1,6 +1,6 @@
 import type {KeyValueStorage} from '../Platform/system';
 
-export const LOCAL_FORMAT_VERSION = 1;
+const LOCAL_FORMAT_VERSION = 1;
 
 /** Separates the app's keys from those of Firebase Auth in the same storage. */
 const KEY_PREFIX = 'countalong/';

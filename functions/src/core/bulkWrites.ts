@@ -12,7 +12,7 @@ export interface Deadline {
   hasPassed(): boolean;
 }
 
-export const NO_DEADLINE: Deadline = {hasPassed: () => false};
+const NO_DEADLINE: Deadline = {hasPassed: () => false};
 
 export function createDeadline(clock: Clock, durationMs: number): Deadline {
   const deadlineMs = clock.getNowMs() + durationMs;

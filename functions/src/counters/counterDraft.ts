@@ -27,7 +27,7 @@ export type EntryContent = Pick<ActivityEntry, 'action'> &
     >
   > & {opId?: string};
 
-export function extractCounter(storedCounter: StoredCounter): Counter {
+function extractCounter(storedCounter: StoredCounter): Counter {
   const counter: Counter & Partial<StoredCounter> = {...storedCounter};
   delete counter.bookkeeping;
   delete counter.formatVersion;
