@@ -11,7 +11,7 @@ interface Props {
   members: AvatarMember[];
 }
 
-const MAX_AVATAR_COUNT = 3;
+export const MAX_AVATAR_COUNT = 3;
 const AVATAR_SIZE = 25;
 
 export function AvatarStack({members}: Props) {

@@ -22,6 +22,8 @@ interface Props {
   locale: LocaleSettings;
   overline?: string;
   members?: AvatarMember[];
+  /** Total, when `members` lists only some of them. */
+  memberCount?: number;
   /** Shows the name and the value only. */
   isCompact?: boolean;
   onPress?(): void;
@@ -34,6 +36,7 @@ export function CounterCard({
   locale,
   overline,
   members = [],
+  memberCount,
   isCompact,
   onPress,
 }: Props) {
@@ -51,7 +54,9 @@ export function CounterCard({
     .join(', ');
   const footer = !isCompact && (
     <View style={styles.footer}>
-      {members.length > 0 && <AvatarStack members={members} />}
+      {members.length > 0 && (
+        <AvatarStack members={members} memberCount={memberCount} />
+      )}
       <AppText variant="caption" tone="onGradient" style={styles.caption}>
         {caption}
       </AppText>

@@ -4,8 +4,11 @@ import {watchMembers} from '../../lib/Services/memberService';
 import {useIsSignedIn} from './storeHooks';
 import {useAppContext} from './useAppContext';
 
-/** Returns the live member list in joining order, or null until it has loaded. */
-export function useMembers(counterId: string): Membership[] | null {
+/** Returns the live members in joining order, at most `maxCount`, or null until it has loaded. */
+export function useMembers(
+  counterId: string,
+  maxCount?: number,
+): Membership[] | null {
   const context = useAppContext();
   const isSignedIn = useIsSignedIn();
   const [loaded, setLoaded] = useState<{
@@ -16,11 +19,14 @@ export function useMembers(counterId: string): Membership[] | null {
   useEffect(
     () =>
       isSignedIn
-        ? watchMembers(context, counterId, members =>
-            setLoaded({counterId, members}),
+        ? watchMembers(
+            context,
+            counterId,
+            members => setLoaded({counterId, members}),
+            maxCount,
           )
         : undefined,
-    [context, counterId, isSignedIn],
+    [context, counterId, maxCount, isSignedIn],
   );
   return loaded?.counterId === counterId ? loaded.members : null;
 }

@@ -2,6 +2,7 @@ import {
   collection,
   doc,
   getDocFromServer,
+  limit,
   orderBy,
   query,
   where,
@@ -94,11 +95,13 @@ export function subscribeToMembers(
   database: Database,
   counterId: string,
   listener: (members: Membership[]) => void,
+  maxCount?: number,
 ): Unsubscribe {
   const members = query(
     collection(database.firestore, 'memberships'),
     where('counterId', '==', counterId),
     orderBy('joinedAt'),
+    ...(maxCount ? [limit(maxCount)] : []),
   );
   return subscribeToQuery(database, members, listener);
 }

@@ -11,8 +11,9 @@ export function watchMembers(
   {database}: AppContext,
   counterId: string,
   listener: (members: Membership[]) => void,
+  maxCount?: number,
 ): Unsubscribe {
-  return subscribeToMembers(database, counterId, listener);
+  return subscribeToMembers(database, counterId, listener, maxCount);
 }
 
 export async function removeMember(

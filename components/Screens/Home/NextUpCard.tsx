@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {CountdownInfo} from '../../../lib/Domain/counter';
-import {CounterCard} from '../../Controls';
+import {CounterCard, MAX_AVATAR_COUNT} from '../../Controls';
 import {useLocale} from '../../Hooks/storeHooks';
 import {useMembers} from '../../Hooks/useMembers';
 import {useCountdownNow} from '../../Hooks/useNow';
@@ -13,7 +13,7 @@ export function NextUpCard({countdown}: Props) {
   const navigation = useNavigation();
   const locale = useLocale();
   const nowMs = useCountdownNow(countdown);
-  const members = useMembers(countdown.id) ?? [];
+  const members = useMembers(countdown.id, MAX_AVATAR_COUNT) ?? [];
   return (
     <CounterCard
       settings={countdown}
@@ -28,6 +28,7 @@ export function NextUpCard({countdown}: Props) {
             }))
           : []
       }
+      memberCount={countdown.memberCount}
       onPress={() => navigation.navigate('Counter', {counterId: countdown.id})}
     />
   );
