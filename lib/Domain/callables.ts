@@ -137,8 +137,7 @@ interface ResponseBodies {
   getDataSummary: DataSummary;
   exportDeviceData: DataExportPage;
   getServerTime: {nowMs: number};
-  /** `isContended` asks the caller to space out its next requests. */
-  changeCounter: WriteResult & {isClamped: boolean; isContended?: boolean};
+  changeCounter: WriteResult & {isClamped: boolean};
   setCounter: WriteResult;
   resetCounter: WriteResult;
   undoOperation: WriteResult;

@@ -21,9 +21,6 @@ import {
 import {combineSubscriptions, subscribeToSelection} from './subscriptions';
 import {waitBeforeRetry} from './systemService';
 
-/** Mean pause after a contended commit; taps made meanwhile share the next request. */
-const CONTENDED_SEND_INTERVAL_MS = 100;
-
 type SendResult = CallableResponse<'setCounter'> &
   Partial<CallableResponse<'changeCounter'>>;
 
@@ -119,11 +116,6 @@ async function sendBatch(
     );
     if (result.isClamped) {
       showLimitReached(context);
-    }
-    if (result.isContended) {
-      await new Promise<void>(resolve =>
-        setTimeout(resolve, CONTENDED_SEND_INTERVAL_MS * (0.5 + Math.random())),
-      );
     }
     return true;
   }

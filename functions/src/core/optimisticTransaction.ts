@@ -41,11 +41,7 @@ export class OptimisticTransaction {
   private readonly batch: WriteBatch;
   private hasWrites = false;
 
-  constructor(
-    readonly firestore: Firestore,
-    /** 1 for the first attempt. */
-    readonly attemptNumber: number,
-  ) {
+  constructor(readonly firestore: Firestore) {
     this.batch = firestore.batch();
   }
 
@@ -143,7 +139,7 @@ export async function runOptimisticTransaction<Result>(
   body: (transaction: OptimisticTransaction) => Promise<Result>,
 ): Promise<Result> {
   for (let attemptNumber = 1; attemptNumber <= MAX_ATTEMPTS; attemptNumber++) {
-    const transaction = new OptimisticTransaction(firestore, attemptNumber);
+    const transaction = new OptimisticTransaction(firestore);
     const result = await body(transaction);
     if (await transaction.tryCommit()) {
       return result;

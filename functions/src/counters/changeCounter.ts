@@ -70,7 +70,6 @@ function commitGroup(
 ): Promise<PromiseSettledResult<Response>[]> {
   return runOptimisticTransaction(firestore, async transaction => {
     const entries = await readGroupDocuments(transaction, counterId, group);
-    const isContended = group.length > 1 || transaction.attemptNumber > 1;
     let draft: CounterDraft | undefined;
     let hasNewEntries = false;
 
@@ -92,7 +91,7 @@ function commitGroup(
         }
         isClamped ||= entry.delta !== operation.delta;
       }
-      return {...getWriteResult(draft), isClamped, isContended};
+      return {...getWriteResult(draft), isClamped};
     }
 
     const outcomes = await Promise.allSettled(group.map(applyOperations));
