@@ -9,14 +9,16 @@ export interface AvatarMember {
 
 interface Props {
   members: AvatarMember[];
+  /** Total, when `members` lists only some of them. */
+  memberCount?: number;
 }
 
 export const MAX_AVATAR_COUNT = 3;
 const AVATAR_SIZE = 25;
 
-export function AvatarStack({members}: Props) {
+export function AvatarStack({members, memberCount = members.length}: Props) {
   const visibleMembers = members.slice(0, MAX_AVATAR_COUNT);
-  const hiddenCount = members.length - visibleMembers.length;
+  const hiddenCount = memberCount - visibleMembers.length;
   return (
     <View aria-hidden style={styles.stack}>
       {visibleMembers.map(({id, name}) => (
