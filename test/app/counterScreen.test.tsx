@@ -2,7 +2,7 @@ import * as overviewModule from '../../components/Screens/Counter/CounterOvervie
 import * as topBarModule from '../../components/Screens/Counter/CounterTopBar';
 import {getMembershipId, type Membership} from '../../lib/Domain/documents';
 import {MAX_SEND_TRIES} from '../../lib/Domain/limits';
-import {adminFirestore, readCounter, readDocument} from '../support/admin';
+import {readCounter, readDocument} from '../support/admin';
 import {addMember, createUpDownCounter} from '../support/counterBuilders';
 import {
   openCounter,
@@ -12,6 +12,7 @@ import {
   waitForDisplayedValue,
   waitForServerValue,
 } from '../support/counterScreen';
+import {createGroup} from '../support/groupBuilders';
 import {renderApp} from '../support/renderApp';
 import {createTestDevice} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
@@ -144,13 +145,7 @@ describe('menu', () => {
 
   test('Move to group files a shared counter in a group of the member', async () => {
     const {phone, editor, membershipPath} = await renderEditorPhone();
-    const group = adminFirestore.collection('groups').doc();
-    await group.set({
-      id: group.id,
-      ownerDeviceId: editor.deviceId,
-      name: 'Gym',
-      sort: 0,
-    });
+    const groupId = await createGroup(editor, 'Gym');
     await pressControl(phone, 'More');
     await pressControl(phone, 'Move to group');
 
@@ -158,7 +153,7 @@ describe('menu', () => {
 
     await phone.screen.findByText('Counter moved');
     const membership = await readDocument<Membership>(membershipPath);
-    expect(membership?.groupId).toBe(group.id);
+    expect(membership?.groupId).toBe(groupId);
   });
 });
 

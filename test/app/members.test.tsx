@@ -3,7 +3,7 @@ import {addMember, createUpDownCounter} from '../support/counterBuilders';
 import {pressControl, renderCounter} from '../support/counterScreen';
 import {createTestDevice, type TestDevice} from '../support/testDevice';
 
-async function createSharedCounter() {
+async function createTwoMemberCounter() {
   const [mia, jon] = await Promise.all([
     createTestDevice({displayName: 'Mia'}),
     createTestDevice({displayName: 'Jon'}),
@@ -21,7 +21,7 @@ async function renderMembers(counterId: string, device: TestDevice) {
 }
 
 test("shows a lowered role on the member's open screen", async () => {
-  const {mia, jon, counterId} = await createSharedCounter();
+  const {mia, jon, counterId} = await createTwoMemberCounter();
   const memberPhone = await renderMembers(counterId, jon);
   const ownerPhone = await renderMembers(counterId, mia);
 
@@ -35,7 +35,7 @@ test("shows a lowered role on the member's open screen", async () => {
 });
 
 test('shows "Counter removed" on the open screen of a removed member', async () => {
-  const {mia, jon, counterId} = await createSharedCounter();
+  const {mia, jon, counterId} = await createTwoMemberCounter();
   const memberPhone = await renderMembers(counterId, jon);
   const ownerPhone = await renderMembers(counterId, mia);
 
@@ -48,7 +48,7 @@ test('shows "Counter removed" on the open screen of a removed member', async () 
 });
 
 test('returns to an empty Home after leaving', async () => {
-  const {jon, counterId} = await createSharedCounter();
+  const {jon, counterId} = await createTwoMemberCounter();
   const phone = await renderMembers(counterId, jon);
 
   await pressControl(phone, 'Jon (you), Editor');
@@ -67,7 +67,7 @@ async function transferToJon(counterId: string, mia: TestDevice) {
 }
 
 test('makes the previous owner an editor after a transfer', async () => {
-  const {mia, counterId} = await createSharedCounter();
+  const {mia, counterId} = await createTwoMemberCounter();
 
   const phone = await transferToJon(counterId, mia);
 
@@ -77,7 +77,7 @@ test('makes the previous owner an editor after a transfer', async () => {
 });
 
 test("names the recipient's limit when a transfer is refused", async () => {
-  const {mia, jon, counterId} = await createSharedCounter();
+  const {mia, jon, counterId} = await createTwoMemberCounter();
   for (let index = 0; index < FREE_COUNTER_LIMIT; index += 1) {
     await createUpDownCounter(jon);
   }
@@ -88,7 +88,7 @@ test("names the recipient's limit when a transfer is refused", async () => {
 });
 
 test('reports a member by mail to the support address', async () => {
-  const {mia, jon, counterId} = await createSharedCounter();
+  const {mia, jon, counterId} = await createTwoMemberCounter();
   const phone = await renderMembers(counterId, jon);
 
   await pressControl(phone, 'Mia, Owner');
@@ -100,7 +100,7 @@ test('reports a member by mail to the support address', async () => {
 });
 
 test("shows a member's new display name", async () => {
-  const {mia, jon, counterId} = await createSharedCounter();
+  const {mia, jon, counterId} = await createTwoMemberCounter();
   const phone = await renderMembers(counterId, mia);
 
   await jon.callFunction('updateDisplayName', {displayName: 'Jonathan'});
@@ -109,7 +109,7 @@ test("shows a member's new display name", async () => {
 });
 
 test('tells equal names apart', async () => {
-  const {mia, counterId} = await createSharedCounter();
+  const {mia, counterId} = await createTwoMemberCounter();
   await addMember(mia, counterId, await createTestDevice({displayName: 'Jon'}));
 
   const phone = await renderMembers(counterId, mia);

@@ -1,8 +1,8 @@
-import type {Counter} from '../../lib/Domain/counter';
 import type {Device} from '../../lib/Domain/documents';
 import {FREE_COUNTER_LIMIT} from '../../lib/Domain/limits';
 import {createTestReceipt} from '../fakes/fakeBilling';
-import {readDocument, readDocuments} from '../support/admin';
+import {readDocument} from '../support/admin';
+import {readOwnedCounters} from '../support/countdownScreen';
 import {createUpDownCounter} from '../support/counterBuilders';
 import {pressControl, typeText} from '../support/counterScreen';
 import {renderApp, type RenderedPhone} from '../support/renderApp';
@@ -29,10 +29,6 @@ async function readIsPro({deviceId} = device) {
   return (await readDocument<Device>(`devices/${deviceId}`))?.isPro;
 }
 
-function readCounters() {
-  return readDocuments<Counter>('counters', {ownerDeviceId: device.deviceId});
-}
-
 describe('at the free counter limit', () => {
   beforeEach(async () => {
     for (let index = 0; index < FREE_COUNTER_LIMIT; index += 1) {
@@ -48,14 +44,14 @@ describe('at the free counter limit', () => {
     expect(
       await phone.screen.findByText("You've used all 10 free counters."),
     ).toBeOnTheScreen();
-    expect(await readCounters()).toHaveLength(FREE_COUNTER_LIMIT);
+    expect(await readOwnedCounters(phone)).toHaveLength(FREE_COUNTER_LIMIT);
   });
 
   test('creates and opens the counter after the purchase', async () => {
     await pressControl(phone, UNLOCK_LABEL);
 
     expect(await phone.screen.findByText('Activity')).toBeOnTheScreen();
-    expect(await readCounters()).toContainEqual(
+    expect(await readOwnedCounters(phone)).toContainEqual(
       expect.objectContaining({name: 'Eleventh'}),
     );
   });

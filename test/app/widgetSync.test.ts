@@ -14,6 +14,7 @@ import {
   applyDeltas,
   createUpDownCounter,
 } from '../support/counterBuilders';
+import {waitForDialog} from '../support/headlessCounters';
 import {startHeadlessPhone, type HeadlessPhone} from '../support/headlessPhone';
 import {createTestDevice, setPro} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
@@ -198,9 +199,7 @@ describe('the phone key', () => {
     const otherCounterId = await createUpDownCounter(other);
 
     const restoration = restoreIdentity(phone.context, other.recoveryCode);
-    const dialog = await waitUntil(
-      () => phone.context.stores.overlays.getState().dialogs[0] ?? null,
-    );
+    const dialog = await waitForDialog(phone);
     dialog.answer(true);
     await restoration;
 

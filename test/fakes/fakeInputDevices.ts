@@ -27,10 +27,6 @@ export class FakeDateTimePicker {
     onConfirm(value);
   }
 
-  cancelPicker(): void {
-    this.getOpenProps().onCancel();
-  }
-
   private getOpenProps(): DateTimePickerProps {
     if (!this.openProps) {
       throw new Error('No date or time picker is open');

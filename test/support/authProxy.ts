@@ -1,15 +1,12 @@
-import {once} from 'node:events';
 import {
-  createServer,
   request as sendRequest,
   type IncomingMessage,
   type ServerResponse,
 } from 'node:http';
-import type {AddressInfo} from 'node:net';
 import {LOOPBACK_HOST} from '../../dev/addresses';
 import {ports} from '../../dev/environment';
 import type {FakeConnectivity} from '../fakes/fakeSystem';
-import {addTestCleanup} from './cleanup';
+import {startLoopbackServer} from './loopbackServer';
 
 /** `slow` holds requests until the behaviour changes. */
 export type AuthBehaviour =
@@ -69,12 +66,8 @@ export async function startAuthProxy(
     }
   }
 
-  const server = createServer(handleRequest).listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
-  addTestCleanup(() => server.close().closeAllConnections());
-
   return {
-    origin: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+    origin: await startLoopbackServer(handleRequest),
     setBehaviour(nextBehaviour) {
       behaviour = nextBehaviour;
       heldRequests.splice(0).forEach(held => handleRequest(...held));

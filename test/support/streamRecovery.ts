@@ -28,12 +28,12 @@ export function recoverCorruptStreams(
   firestore: Firestore,
   isConnected: () => boolean,
 ): void {
-  function reconnect() {
+  function reconnectClient() {
     if (isConnected()) {
       disableNetwork(firestore);
       enableNetwork(firestore);
     }
   }
-  reconnectCallbacks.add(reconnect);
-  addTestCleanup(() => void reconnectCallbacks.delete(reconnect));
+  reconnectCallbacks.add(reconnectClient);
+  addTestCleanup(() => void reconnectCallbacks.delete(reconnectClient));
 }

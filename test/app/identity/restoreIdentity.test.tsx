@@ -8,6 +8,7 @@ import {
 import {changeValue} from '../../../lib/Services/operationService';
 import {readCounter} from '../../support/admin';
 import {createUpDownCounter} from '../../support/counterBuilders';
+import {createGroup} from '../../support/groupBuilders';
 import {
   getDisplayedValue,
   startPhoneWithCounter,
@@ -43,13 +44,8 @@ describe('on a fresh install', () => {
     const {device, counterId} = await createIdentity('Laps', true);
     const {deviceId, firestore} = device;
     const id = createUuid();
-    await setDoc(doc(firestore, 'groups', id), {
-      id,
-      ownerDeviceId: deviceId,
-      name: 'Pool',
-      sort: 0,
-    });
-    await device.callFunction('updateMembership', {counterId, groupId: id});
+    const groupId = await createGroup(device, 'Pool');
+    await device.callFunction('updateMembership', {counterId, groupId});
     await setDoc(doc(firestore, 'reminders', id), {
       id,
       counterId,
