@@ -23,10 +23,13 @@ describe.each([
     expect(await response.text()).toContain(text);
   });
 
-  test('sets no cookie and allows no inline script or third party', async () => {
+  test('sets no cookie', async () => {
     const {headers} = await fetchPage(path);
-
     expect(headers.get('Set-Cookie')).toBeNull();
+  });
+
+  test('allows no inline script or third party', async () => {
+    const {headers} = await fetchPage(path);
     expect(headers.get('Content-Security-Policy')).toMatch(
       /^default-src 'none'; script-src 'self';/,
     );

@@ -62,7 +62,10 @@ async function readIsPro({deviceId}: TestDevice) {
   return (await readDocument<Device>(`devices/${deviceId}`))?.isPro;
 }
 
-async function expectRefusal(verification: Promise<unknown>, reason: string) {
+async function expectRefusedVerification(
+  verification: Promise<unknown>,
+  reason: string,
+) {
   await expect(verification).rejects.toMatchObject({details: {reason}});
 }
 
@@ -130,7 +133,7 @@ describe('verifyPurchase', () => {
   ])(
     'grants nothing for a %s receipt',
     async (_kind, reason, createReceipt) => {
-      await expectRefusal(
+      await expectRefusedVerification(
         verifyReceipt(buyer, await createReceipt(), true),
         reason,
       );
@@ -161,7 +164,7 @@ describe('one purchase on several identities', () => {
     );
     const secondReceipt = await createAppleReceipt({originalTransactionId});
 
-    await expectRefusal(
+    await expectRefusedVerification(
       verifyReceipt(await createTestDevice(), secondReceipt),
       'purchase_owned_elsewhere',
     );
@@ -226,7 +229,7 @@ describe('refunds', () => {
     await notifyApple('REFUND', receipt);
     await buyer.callFunction('deleteDeviceData', {});
 
-    await expectRefusal(
+    await expectRefusedVerification(
       verifyReceipt(await createTestDevice(), receipt, true),
       'purchase_refunded',
     );
@@ -236,7 +239,7 @@ describe('refunds', () => {
     const unclaimedReceipt = await createAppleReceipt();
     await notifyApple('REFUND', unclaimedReceipt);
 
-    await expectRefusal(
+    await expectRefusedVerification(
       verifyReceipt(buyer, unclaimedReceipt),
       'purchase_refunded',
     );

@@ -48,7 +48,7 @@ test('keeps everything that is live', async () => {
   expect(await server.readDatabase()).toEqual(database);
 });
 
-test('removes revoked invites at once and others when they expire', async () => {
+test('removes a revoked invite at once', async () => {
   const {owner, editorToken} = await createSharedCounter(server);
   await owner.callFunction('revokeInvite', {token: editorToken});
 
@@ -56,6 +56,10 @@ test('removes revoked invites at once and others when they expire', async () => 
   expect(await server.readCollection('invites')).toMatchObject([
     {role: 'viewer'},
   ]);
+});
+
+test('removes invites when they expire', async () => {
+  await createSharedCounter(server);
 
   await runPurgeAfter(INVITE_LIFETIME_DAYS * DAY_MS);
   expect(await server.readCollection('invites')).toEqual([]);

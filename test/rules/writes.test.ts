@@ -94,7 +94,7 @@ describe('devices', () => {
     ).toEqual(LIVE_DEVICES);
   });
 
-  test("nobody can change another device's settings", async () => {
+  test("a device's settings can be changed by that device alone", async () => {
     expect(
       await rules.listAllowedCallers(firestore =>
         updateDoc(doc(firestore, 'devices/viewer'), VALID_CHANGES),

@@ -12,7 +12,7 @@ import {waitUntil} from '../../support/waitUntil';
 /** 18:30 UTC, 43 midnights before the event. */
 const FAR_MS = WEDDING_MS - 42 * DAY_MS - 18.5 * HOUR_MS;
 
-it('shows days and hours for an event beyond the 24.8-day limit of setTimeout', async () => {
+test('shows days and hours for an event beyond the 24.8-day limit of setTimeout', async () => {
   const {phone} = await renderCountdown({nowMs: FAR_MS});
   const readSeconds = () =>
     phone.screen.getByLabelText(/^\d\d seconds?$/).props['aria-label'];
@@ -25,7 +25,7 @@ it('shows days and hours for an event beyond the 24.8-day limit of setTimeout', 
   expect(phone.screen.queryByText('Event passed')).toBeNull();
 });
 
-it('remembers the chosen unit after a restart', async () => {
+test('remembers the chosen unit after a restart', async () => {
   const {phone, counterId} = await renderCountdown({nowMs: FAR_MS});
   await pressControl(phone, 'Sleeps', 'tab');
   await phone.screen.findByLabelText('43 sleeps to go');
@@ -36,7 +36,7 @@ it('remembers the chosen unit after a restart', async () => {
   expect(phone.screen.getByLabelText('43 sleeps to go')).toBeOnTheScreen();
 });
 
-it("shows the viewer's time and the event's own time", async () => {
+test("shows the viewer's time and the event's own time", async () => {
   const {phone} = await renderCountdown({
     nowMs: FAR_MS,
     locale: {
@@ -52,7 +52,7 @@ it("shows the viewer's time and the event's own time", async () => {
   ).toBeOnTheScreen();
 });
 
-it('shares a calendar file of the event', async () => {
+test('shares a calendar file of the event', async () => {
   const {phone} = await renderCountdown();
 
   await pressControl(phone, 'Add to calendar');
@@ -68,7 +68,7 @@ it('shares a calendar file of the event', async () => {
 });
 
 describe('full screen', () => {
-  it('keeps the screen awake until it closes', async () => {
+  test('keeps the screen awake until it closes', async () => {
     const {phone} = await renderCountdown();
 
     await pressControl(phone, 'Full screen');
@@ -78,7 +78,7 @@ describe('full screen', () => {
     await waitUntil(() => expect(phone.keepAwake.isEnabled).toBe(false));
   });
 
-  it('celebrates once at zero', async () => {
+  test('celebrates once at zero', async () => {
     const {phone} = await renderCountdown({nowMs: WEDDING_MS - HOUR_MS / 2});
     await pressControl(phone, 'Watch in full screen');
     await phone.screen.findByLabelText('Close full screen');
@@ -94,7 +94,7 @@ describe('full screen', () => {
     ).toHaveLength(1);
   });
 
-  it('leaves a screen above it open when the counter is deleted', async () => {
+  test('leaves a screen above it open when the counter is deleted', async () => {
     const {phone, owner, counterId} = await renderCountdown();
     const otherId = await createUpDownCounter(owner);
     await pressControl(phone, 'Full screen');
@@ -110,7 +110,7 @@ describe('full screen', () => {
     expect(phone.screen.getByTestId('counter-value')).toBeOnTheScreen();
   });
 
-  it('closes when the counter is deleted', async () => {
+  test('closes when the counter is deleted', async () => {
     const {phone, owner, counterId} = await renderCountdown();
     await pressControl(phone, 'Full screen');
     await phone.screen.findByLabelText('Close full screen');

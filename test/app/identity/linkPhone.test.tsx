@@ -85,13 +85,22 @@ describe('recovery code', () => {
 });
 
 describe('Sign out other phones', () => {
-  test('shows a new code, and the old one stops working', async () => {
+  test('shows the new code', async () => {
     const device = await createTestDevice();
     const phone = await renderApp({device});
 
     await replaceCode(phone);
 
-    expect(await findShownCode(phone)).toBe(phone.secretStorage.secret);
+    const code = await findShownCode(phone);
+    expect(code).toBe(phone.secretStorage.secret);
+    expect(code).not.toBe(device.recoveryCode);
+  });
+
+  test('invalidates the old code', async () => {
+    const device = await createTestDevice();
+
+    await replaceCode(await renderApp({device}));
+
     await expect(restoreDevice(device.recoveryCode)).rejects.toMatchObject({
       reason: 'invalid_recovery_code',
     });
