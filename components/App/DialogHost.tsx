@@ -29,19 +29,19 @@ export function DialogHost() {
       isVisible
       isTitleHidden
       title={title}
-      onClose={() => dialog.answer(false)}
+      onClose={() => dialog.submitAnswer(false)}
       footer={
         <>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            onPress={() => dialog.answer(true)}
+            onPress={() => dialog.submitAnswer(true)}
           />
           {cancelLabel !== undefined && (
             <Button
               label={cancelLabel}
               variant="text"
-              onPress={() => dialog.answer(false)}
+              onPress={() => dialog.submitAnswer(false)}
             />
           )}
         </>

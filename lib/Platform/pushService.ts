@@ -32,7 +32,7 @@ export interface PushService extends PushMessageSource {
   getToken(): Promise<string | null>;
   show(notification: LocalNotification): Promise<void>;
   /** Replaces any pending trigger with the same ID. */
-  schedule(notification: ScheduledNotification): Promise<void>;
+  scheduleTrigger(notification: ScheduledNotification): Promise<void>;
   cancelScheduled(ids: string[]): Promise<void>;
   getScheduledIds(): Promise<string[]>;
   /** Removes pending triggers and displayed notifications. */

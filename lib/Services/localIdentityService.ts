@@ -50,7 +50,7 @@ export function countUnsentOperations({stores}: AppContext): number {
 async function clearLocalData({services, stores}: AppContext): Promise<void> {
   const {pendingInviteToken} = stores.preferences.getState();
   const {dialogs, proPrompt} = stores.overlays.getState();
-  [...dialogs, proPrompt].forEach(overlay => overlay?.answer(false));
+  [...dialogs, proPrompt].forEach(overlay => overlay?.submitAnswer(false));
   const removals = [
     stores.clearStores(),
     services.push.cancelAll(),

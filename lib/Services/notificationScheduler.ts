@@ -88,7 +88,7 @@ async function scheduleTrigger(
     await showOnce(context, notification);
     return;
   }
-  await context.services.push.schedule({...notification, at});
+  await context.services.push.scheduleTrigger({...notification, at});
   notifications.setState(({triggers}) => ({
     triggers: {...triggers, [planned.id]: {at, signature}},
   }));

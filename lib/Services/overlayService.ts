@@ -35,7 +35,7 @@ export function showDialog(
   return new Promise(resolve => {
     const dialog: Dialog = {
       ...options,
-      answer(isConfirmed) {
+      submitAnswer(isConfirmed) {
         stores.overlays.setState(({dialogs}) => ({
           dialogs: dialogs.filter(other => other !== dialog),
         }));
@@ -51,12 +51,12 @@ export function showProPrompt(
   {stores}: AppContext,
   reason: ProReason | null,
 ): Promise<boolean> {
-  stores.overlays.getState().proPrompt?.answer(false);
+  stores.overlays.getState().proPrompt?.submitAnswer(false);
   return new Promise(resolve => {
     stores.overlays.setState({
       proPrompt: {
         reason,
-        answer(isPro) {
+        submitAnswer(isPro) {
           stores.overlays.setState({proPrompt: null});
           resolve(isPro);
         },

@@ -18,7 +18,7 @@ export interface DialogOptions {
 
 export interface Dialog extends DialogOptions {
   /** Closes the dialog. */
-  answer(isConfirmed: boolean): void;
+  submitAnswer(isConfirmed: boolean): void;
 }
 
 export type ProReason = 'counters' | 'members' | 'history' | 'api' | 'widgets';
@@ -27,7 +27,7 @@ export interface ProPrompt {
   /** Null when the user opened the screen without meeting a limit. */
   reason: ProReason | null;
   /** Clears the prompt; the Pro screen calls it when it closes. */
-  answer(isPro: boolean): void;
+  submitAnswer(isPro: boolean): void;
 }
 
 export interface OverlayState {

@@ -200,7 +200,7 @@ describe('the phone key', () => {
 
     const restoration = restoreIdentity(phone.context, other.recoveryCode);
     const dialog = await waitForDialog(phone);
-    dialog.answer(true);
+    dialog.submitAnswer(true);
     await restoration;
 
     const newKey = await waitForKey(phone, apiKey);

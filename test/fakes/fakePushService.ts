@@ -69,7 +69,7 @@ export class FakePushService implements PushService {
     this.display(notification);
   }
 
-  async schedule(notification: ScheduledNotification) {
+  async scheduleTrigger(notification: ScheduledNotification) {
     this.scheduled.set(notification.id, notification);
   }
 

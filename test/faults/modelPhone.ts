@@ -85,11 +85,11 @@ export class ModelPhone {
         this.reportedDropCount += Number(
           /^Your (\d+) changes/.exec(dialog.message)?.[1] ?? 1,
         );
-        dialog.answer(true);
+        dialog.submitAnswer(true);
       } else if (dialog?.icon === 'conflict') {
         const isConfirmed = ++this.conflictCount % 2 === 0;
         this.reportedDropCount += isConfirmed ? 0 : 1;
-        dialog.answer(isConfirmed);
+        dialog.submitAnswer(isConfirmed);
       }
     });
   }

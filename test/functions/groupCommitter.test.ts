@@ -13,7 +13,7 @@ beforeEach(() => {
 
 /** The item `refused` fails alone, and the item `crash` fails its whole commit. */
 function submitItem(key: string, item: string, writeCount = 1) {
-  return committer.submit<string, string>(key, {
+  return committer.submitRequest<string, string>(key, {
     item,
     writeCount,
     async commitGroup(items) {

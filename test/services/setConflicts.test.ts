@@ -48,7 +48,7 @@ test("keeps another phone's value when the user declines a queued set", async ()
   phone.goOnline();
 
   const dialog = await waitForDialog(phone);
-  dialog.answer(false);
+  dialog.submitAnswer(false);
   await waitForEmptyQueue(phone, counterId);
 
   expect(dialog.title).toBe('Value changed to 7 — apply anyway?');
@@ -63,7 +63,7 @@ test('asks again after a restart with the question unanswered', async () => {
   await waitForDialog(phone);
 
   await phone.restart();
-  (await waitForDialog(phone)).answer(true);
+  (await waitForDialog(phone)).submitAnswer(true);
   await waitForEmptyQueue(phone, counterId);
 
   expect(await readCounter(counterId)).toMatchObject({value: 50});

@@ -23,11 +23,11 @@ const {commitDelayMs = 0, hasGroupCommit = true}: FunctionsProcessOptions =
 
 /** Gives each request a key of its own, so that none share a commit. */
 class SingleCommitter extends GroupCommitter {
-  override submit<Item, Result>(
+  override submitRequest<Item, Result>(
     _key: string,
     request: GroupRequest<Item, Result>,
   ) {
-    return super.submit(createUuid(), request);
+    return super.submitRequest(createUuid(), request);
   }
 }
 

@@ -22,7 +22,9 @@ export function ProModal({navigation}: ScreenProps<'Pro'>) {
   // Answers after the screen has left the stack, since the resumed action may navigate.
   useEffect(
     () => () =>
-      overlays.getState().proPrompt?.answer(selectIsPro(account.getState())),
+      overlays
+        .getState()
+        .proPrompt?.submitAnswer(selectIsPro(account.getState())),
     [overlays, account],
   );
 

@@ -29,7 +29,7 @@ function persistSystemState(
     const saved: ReturnType<typeof getState> = JSON.parse(savedJson);
     secretStorage.secret = saved.secret;
     push.permission = saved.notificationPermission;
-    saved.triggers.forEach(trigger => push.schedule(trigger));
+    saved.triggers.forEach(trigger => push.scheduleTrigger(trigger));
     qrScanner.cameraStatus = saved.cameraStatus;
     billing.ownedReceipt = saved.ownedReceipt;
   }

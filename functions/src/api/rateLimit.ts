@@ -51,9 +51,12 @@ export function countRequest(
   dependencies: Dependencies,
   keyId: string,
 ): Promise<void> {
-  return dependencies.groupCommitter.submit<null, void>(`rateLimits/${keyId}`, {
-    item: null,
-    writeCount: 1,
-    commitGroup: group => admitRequests(dependencies, keyId, group.length),
-  });
+  return dependencies.groupCommitter.submitRequest<null, void>(
+    `rateLimits/${keyId}`,
+    {
+      item: null,
+      writeCount: 1,
+      commitGroup: group => admitRequests(dependencies, keyId, group.length),
+    },
+  );
 }

@@ -42,7 +42,7 @@ async function settleGroup(group: QueuedRequest[]): Promise<void> {
 export class GroupCommitter {
   private readonly queues = new Map<string, QueuedRequest[]>();
 
-  submit<Item, Result>(
+  submitRequest<Item, Result>(
     key: string,
     request: GroupRequest<Item, Result>,
   ): Promise<Result> {

@@ -96,7 +96,7 @@ function commitGroup(
 
     const outcomes = await Promise.allSettled(group.map(applyOperations));
     if (hasNewEntries) {
-      draft?.save();
+      draft?.saveChanges();
     }
     return outcomes;
   });
@@ -106,9 +106,12 @@ export function changeCounter(
   context: CallerContext,
   {counterId, operations}: Request,
 ): Promise<Response> {
-  return context.groupCommitter.submit<CallerOperations, Response>(counterId, {
-    item: {caller: context.caller, operations},
-    writeCount: operations.length,
-    commitGroup: group => commitGroup(context, counterId, group),
-  });
+  return context.groupCommitter.submitRequest<CallerOperations, Response>(
+    counterId,
+    {
+      item: {caller: context.caller, operations},
+      writeCount: operations.length,
+      commitGroup: group => commitGroup(context, counterId, group),
+    },
+  );
 }

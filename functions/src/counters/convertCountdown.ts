@@ -61,7 +61,7 @@ export function convertCountdown(
       draft.cancelNotice('date_moved');
       writeStreak(draft, createEmptyStreak(counterId));
       draft.addEntry(actor, {action: 'settings', detail: {kind: 'converted'}});
-      draft.save();
+      draft.saveChanges();
     },
   );
 }

@@ -112,7 +112,7 @@ export class CounterDraft {
     }
   }
 
-  save(): void {
+  saveChanges(): void {
     const {counters} = getCollections(this.transaction.firestore);
     const {revision, notices} = this.bookkeeping;
     this.transaction.set(counters.doc(this.counter.id), {

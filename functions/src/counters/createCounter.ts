@@ -80,6 +80,6 @@ export function createCounter(
       action: 'create',
       newValue: counter.type === 'up_down' ? counter.value : null,
     });
-    draft.save();
+    draft.saveChanges();
   });
 }

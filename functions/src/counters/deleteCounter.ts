@@ -10,7 +10,7 @@ import {releaseCounterSlot} from './tierLimits';
 export function markCounterDeleted(draft: CounterDraft): void {
   draft.counter.deletedAt = draft.nowMs;
   draft.bookkeeping.notices = [];
-  draft.save();
+  draft.saveChanges();
 }
 
 /** Deletes the documents that tie devices to a deleted counter, and so their read access. */

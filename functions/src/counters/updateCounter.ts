@@ -124,7 +124,7 @@ export function updateCounter(
         const fields = applyConsequences(draft, actor, previous);
         draft.addEntry(actor, {action: 'settings', ...fields});
       }
-      draft.save();
+      draft.saveChanges();
     },
   );
 }

@@ -65,7 +65,7 @@ export function runOperationOnce(
       if (!(await draft.transaction.get(entryRef))) {
         requireRole(membership, 'editor');
         await applyOperation(draft, actor);
-        draft.save();
+        draft.saveChanges();
       }
       return getWriteResult(draft);
     },

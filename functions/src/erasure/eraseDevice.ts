@@ -61,7 +61,7 @@ function endMembership(
       markCounterDeleted(draft);
     } else {
       draft.addEntry(FORMER_MEMBER, {action: 'leave'});
-      draft.save();
+      draft.saveChanges();
     }
   });
 }

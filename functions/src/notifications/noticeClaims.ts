@@ -70,7 +70,7 @@ export function claimDueNotices(
     }
     const draft = new CounterDraft(transaction, counter, nowMs);
     const notices = claimNotices(draft);
-    draft.save();
+    draft.saveChanges();
     return notices;
   });
 }
@@ -89,7 +89,7 @@ export function removeSentNotices(
       draft.bookkeeping.notices = draft.bookkeeping.notices.filter(
         notice => !sentIds.includes(notice.notificationId),
       );
-      draft.save();
+      draft.saveChanges();
     }
   });
 }

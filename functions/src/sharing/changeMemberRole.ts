@@ -21,7 +21,7 @@ export function changeMemberRole(
         await revokeLiveInvites(draft, 'editor');
       }
       setMemberRole(draft, deviceId, role);
-      draft.save();
+      draft.saveChanges();
     },
   );
 }

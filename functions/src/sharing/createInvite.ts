@@ -35,7 +35,7 @@ export function createInvite(
         };
         const {invites} = getCollections(context.firestore);
         draft.transaction.set(invites.doc(invite.token), invite);
-        draft.save();
+        draft.saveChanges();
       }
       return {token: invite.token, expiresAt: invite.expiresAt};
     },

@@ -46,7 +46,7 @@ export async function joinCounter(
       draft.addEntry(getActor(device, caller), {action: 'join'});
       draft.queueNotice({kind: 'member_joined'}, device.id);
     }
-    draft.save();
+    draft.saveChanges();
   });
   return {counterId};
 }

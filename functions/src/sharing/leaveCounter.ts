@@ -21,7 +21,7 @@ export async function leaveCounter(
       }
       removeMembership(draft, deviceId);
       draft.addEntry(actor, {action: 'leave'});
-      draft.save();
+      draft.saveChanges();
     },
   );
   await deleteMemberReminders(context.firestore, counterId, deviceId);

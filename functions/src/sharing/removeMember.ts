@@ -25,7 +25,7 @@ export async function removeMember(
         action: 'leave',
         detail: {kind: 'removed_by_owner'},
       });
-      draft.save();
+      draft.saveChanges();
     },
   );
   await deleteMemberReminders(context.firestore, counterId, deviceId);

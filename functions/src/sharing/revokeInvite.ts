@@ -15,7 +15,7 @@ export async function revokeInvite(
     async draft => {
       if (isInviteLive(invite, draft.nowMs)) {
         await revokeLiveInvites(draft, invite.role);
-        draft.save();
+        draft.saveChanges();
       }
     },
   );

@@ -42,7 +42,7 @@ export function transferOwnership(
         action: 'settings',
         detail: {kind: 'became_owner'},
       });
-      draft.save();
+      draft.saveChanges();
     },
   );
 }

@@ -148,7 +148,7 @@ export function createPushService(
     async show(notification) {
       await notifee.displayNotification(await buildNotification(notification));
     },
-    async schedule(notification) {
+    async scheduleTrigger(notification) {
       const content = await buildNotification(notification);
       const alarmType = (await canScheduleExactly())
         ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE

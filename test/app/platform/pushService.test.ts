@@ -72,7 +72,7 @@ test.each([
 ])('with alarm setting %i, schedules alarm type %i', async (alarm, type) => {
   const push = createService(AuthorizationStatus.AUTHORIZED, alarm);
 
-  await push.schedule({...NOTIFICATION, at: Number.MAX_SAFE_INTEGER});
+  await push.scheduleTrigger({...NOTIFICATION, at: Number.MAX_SAFE_INTEGER});
 
   expect(mockedNotifee.createTriggerNotification.mock.calls[0]![1]).toEqual(
     expect.objectContaining({alarmManager: {type}}),
