@@ -22,7 +22,7 @@ import type {
   StoredDevice,
 } from './storedDocuments';
 
-export function getCollections(firestore: Firestore) {
+function createCollections(firestore: Firestore) {
   const getCollection = <Data>(name: string) =>
     firestore.collection(name) as CollectionReference<Data>;
   return {
@@ -40,6 +40,18 @@ export function getCollections(firestore: Firestore) {
     purchases: getCollection<Purchase>('purchases'),
     rateLimits: getCollection<RateLimit>('rateLimits'),
   };
+}
+
+type Collections = ReturnType<typeof createCollections>;
+
+// A batch of 100 taps asks for them 200 times, and each reference validates its path.
+const collectionsCache = new WeakMap<Firestore, Collections>();
+
+export function getCollections(firestore: Firestore): Collections {
+  const collections =
+    collectionsCache.get(firestore) ?? createCollections(firestore);
+  collectionsCache.set(firestore, collections);
+  return collections;
 }
 
 export function getMembershipRef(
