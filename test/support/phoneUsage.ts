@@ -2,7 +2,6 @@
 import {collection, getDocsFromCache} from 'firebase/firestore';
 import {subscribe, unsubscribe} from 'node:diagnostics_channel';
 import type {Socket} from 'node:net';
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {ports} from '../../dev/environment';
 import {createActivityFeed} from '../../lib/Services/activityFeedService';
 import {getReadableHistoryStart} from '../../lib/Services/historyService';
@@ -26,15 +25,22 @@ function recordSocket(message: unknown): void {
 subscribe('net.client.socket', recordSocket);
 addFileCleanup(() => void unsubscribe('net.client.socket', recordSocket));
 
+/** Completes the fake storage's writes, but runs no timer, so no snapshot arrives meanwhile. */
+async function drainMicrotasks(): Promise<void> {
+  // A tick that a microtask schedules runs once the microtask queue is empty.
+  await Promise.resolve();
+  await new Promise(resolve => process.nextTick(resolve));
+}
+
 /** Taps once on an offline `phone`, and returns the size of all the values that it stores as a result. */
 export async function countBytesPerTap(
   {context, storage}: HeadlessPhone,
   counterId: string,
 ): Promise<number> {
-  await context.stores.flushStores();
+  await drainMicrotasks();
   const previousItems = new Map(storage.items);
   changeValue(context, counterId, 1);
-  await yieldToEventLoop();
+  await drainMicrotasks();
   return [...storage.items]
     .filter(([key, value]) => value !== previousItems.get(key))
     .reduce((total, [, value]) => total + Buffer.byteLength(value), 0);
