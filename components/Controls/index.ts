@@ -38,6 +38,7 @@ export * from './ProgressBar';
 export * from './ProgressRing';
 export * from './QrCode';
 export * from './RollingNumber';
+export * from './RowList';
 export * from './RowPressable';
 export * from './ScalePressable';
 export * from './ScreenBody';

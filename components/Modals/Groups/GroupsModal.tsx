@@ -2,7 +2,6 @@ import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Group} from '../../../lib/Domain/documents';
@@ -17,6 +16,7 @@ import {
   MenuSheet,
   ModalScreen,
   Notice,
+  RowList,
 } from '../../Controls';
 import {
   useCounterEntries,
@@ -81,11 +81,10 @@ export function GroupsModal({navigation}: Props) {
           style={styles.empty}
         />
       ) : (
-        <FlashList
+        <RowList
           data={groups}
           keyExtractor={({id}) => id}
           renderItem={renderGroup}
-          maintainVisibleContentPosition={{disabled: true}}
           ListFooterComponent={
             <AppText variant="caption" tone="secondary" style={styles.footnote}>
               Only you see your groups. To move a counter, touch and hold it in

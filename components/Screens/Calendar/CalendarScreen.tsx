@@ -1,6 +1,5 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {addToDate, getLocalDate} from '../../../lib/Domain/calendarDate';
@@ -14,6 +13,7 @@ import {
   CardSegment,
   Chip,
   IconButton,
+  RowList,
   SectionHeader,
   SegmentedControl,
   TabScreen,
@@ -112,10 +112,9 @@ export function CalendarScreen() {
           />
         </>
       }>
-      <FlashList
+      <RowList
         data={items}
         keyExtractor={({counter, date}) => `${counter.id} ${date}`}
-        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
         ListEmptyComponent={

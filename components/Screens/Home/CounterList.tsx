@@ -1,8 +1,7 @@
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useMemo, useRef, useState} from 'react';
-import {LayoutAnimation, StyleSheet, View} from 'react-native';
+import {LayoutAnimation, StyleSheet, View, type FlatList} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import {
@@ -25,6 +24,7 @@ import {
   AppText,
   CardSegment,
   EmptyState,
+  RowList,
   SearchField,
   SectionHeader,
 } from '../../Controls';
@@ -55,7 +55,7 @@ export function CounterList({entries}: Props) {
   );
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<RowSheet | null>(null);
-  const listRef = useRef<FlashListRef<HomeItem>>(null);
+  const listRef = useRef<FlatList<HomeItem>>(null);
   useScrollToTop(listRef);
 
   const isSearching = query.trim() !== '';
@@ -77,7 +77,6 @@ export function CounterList({entries}: Props) {
 
   function handleToggle(sectionId: string) {
     if (!isMotionReduced) {
-      listRef.current?.prepareForLayoutAnimationRender();
       LayoutAnimation.configureNext(
         LayoutAnimation.create(TRANSITION_MS, 'easeInEaseOut', 'opacity'),
       );
@@ -125,16 +124,11 @@ export function CounterList({entries}: Props) {
 
   return (
     <>
-      <FlashList
+      <RowList
         ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={item => item.key}
-        getItemType={item =>
-          item.kind === 'counter' ? item.entry.counter.type : item.kind
-        }
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.header}>
             {(entries.length >= MIN_SEARCHABLE_COUNT || query !== '') && (

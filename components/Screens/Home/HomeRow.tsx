@@ -29,7 +29,7 @@ export const HomeRow = memo(function HomeRowView({
   );
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <SwipeableRow itemId={counterId} actions={actions}>
+      <SwipeableRow actions={actions}>
         {isRevealed => (
           <LiveCounterRow
             counterId={counterId}

@@ -16,7 +16,7 @@ interface Props {
   onChange(sheet: RowSheet | null): void;
 }
 
-/** The sheets that rows open. They live outside the list, which recycles its rows. */
+/** The sheets that rows open. They live outside the list, which unmounts rows that scroll away. */
 export function RowSheets({sheet, entries, onChange}: Props) {
   const context = useAppContext();
   const listRowActions = useRowActions();

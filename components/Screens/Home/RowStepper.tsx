@@ -97,9 +97,7 @@ export function RowStepper({
           styles.value,
           {minWidth: Math.min(MIN_VALUE_WIDTH, layout.maxValueWidth)},
         ]}>
-        {/* The key stops a recycled row from rolling between two counters' values. */}
         <RollingNumber
-          key={id}
           testID={`home-value-${id}`}
           value={value}
           text={text}

@@ -1,5 +1,4 @@
-import {useRecyclingState} from '@shopify/flash-list';
-import {useLayoutEffect, useRef, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -8,8 +7,6 @@ import {createThemedStyles, useTheme} from '../../../styles';
 import {AppText, Icon, ScalePressable, type MenuItem} from '../../Controls';
 
 interface Props {
-  /** Closes the row when the list recycles it for another item. */
-  itemId: string;
   actions: MenuItem[];
   /** `isRevealed` is true from the start of a swipe until the row has closed. */
   children(isRevealed: boolean): ReactNode;
@@ -17,12 +14,11 @@ interface Props {
 
 const ACTION_WIDTH = 60;
 
-export function SwipeableRow({itemId, actions, children}: Props) {
+export function SwipeableRow({actions, children}: Props) {
   const styles = useStyles();
   const {colours} = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
-  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
+  const [isRevealed, setIsRevealed] = useState(false);
 
   // The buttons mount only once a swipe starts, which keeps rows cheap and out of the focus order.
   function renderActions() {
@@ -60,8 +56,8 @@ export function SwipeableRow({itemId, actions, children}: Props) {
       overshootRight={false}
       rightThreshold={ACTION_WIDTH}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true, true)}
-      onSwipeableClose={() => setIsRevealed(false, true)}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
       childrenContainerStyle={styles.content}>
       {children(isRevealed)}
     </Swipeable>

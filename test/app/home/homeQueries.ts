@@ -25,18 +25,5 @@ export function listVisibleNames(
   const buttons = screen.queryAllByRole('button', {
     name: getRowName(`(${names.join('|')})`),
   });
-  // FlashList recycles cells, so their order in the tree is not their order on screen.
-  return buttons
-    .map(button => {
-      let cell = button.parent;
-      while (cell && cell.props.index === undefined) {
-        cell = cell.parent;
-      }
-      return {
-        index: cell?.props.index,
-        name: button.props.accessibilityLabel.split(',')[0],
-      };
-    })
-    .sort((a, b) => a.index - b.index)
-    .map(({name}) => name);
+  return buttons.map(({props}) => props.accessibilityLabel.split(',')[0]);
 }
