@@ -1,12 +1,14 @@
 /** Changes to a counter's settings and filing, which need a connection. */
+import {getFailureReason} from '../Apis/apiError';
 import type {CounterSettings} from '../Domain/counter';
 import {SECOND_MS} from '../Domain/durations';
-import {runServerAction} from './actionService';
+import {callServer, runAction, runServerAction} from './actionService';
 import type {AppContext} from './appContext';
 import {showDialog} from './overlayService';
 import {waitForState} from './subscriptions';
 
 const RECORD_TIMEOUT_MS = 10 * SECOND_MS;
+const REMOVAL_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Waits until a counter that was just created or joined has reached this phone. */
 export async function waitForCounter(
@@ -67,6 +69,32 @@ export async function updateMembership(
   ).isOk;
 }
 
+/** A removal whose response is lost still succeeds once the listeners confirm it. */
+async function runRemoval(
+  context: AppContext,
+  name: 'deleteCounter' | 'leaveCounter',
+  counterId: string,
+): Promise<boolean> {
+  const viewStore = context.stores.counters.getViewStore(counterId);
+  const {isOk} = await runAction(context, async () => {
+    try {
+      await callServer(context, name, {counterId});
+    } catch (error) {
+      const isConfirmed =
+        getFailureReason(error) === 'unreachable' &&
+        (await waitForState(
+          viewStore,
+          view => view === null,
+          REMOVAL_TIMEOUT_MS,
+        ));
+      if (!isConfirmed) {
+        throw error;
+      }
+    }
+  });
+  return isOk;
+}
+
 /** Asks for confirmation, and resolves to whether the counter was deleted. */
 export async function deleteCounter(
   context: AppContext,
@@ -81,11 +109,7 @@ export async function deleteCounter(
     cancelLabel: 'Keep it',
     isDestructive: true,
   });
-  return (
-    isConfirmed &&
-    (await runServerAction(context, 'deleteCounter', {counterId: counter.id}))
-      .isOk
-  );
+  return isConfirmed && runRemoval(context, 'deleteCounter', counter.id);
 }
 
 /** Asks for confirmation, and resolves to whether the member left. */
@@ -101,9 +125,5 @@ export async function leaveCounter(
     cancelLabel: 'Stay',
     isDestructive: true,
   });
-  return (
-    isConfirmed &&
-    (await runServerAction(context, 'leaveCounter', {counterId: counter.id}))
-      .isOk
-  );
+  return isConfirmed && runRemoval(context, 'leaveCounter', counter.id);
 }

@@ -47,15 +47,32 @@ test('shows "Counter removed" on the open screen of a removed member', async () 
   expect(await memberPhone.screen.findByText('Counter removed')).toBeVisible();
 });
 
-test('returns to an empty Home after leaving', async () => {
-  const {jon, counterId} = await createTwoMemberCounter();
-  const phone = await renderMembers(counterId, jon);
+describe('leaving', () => {
+  async function renderOwnMemberMenu() {
+    const {jon, counterId} = await createSharedCounter();
+    const phone = await renderMembers(counterId, jon);
+    await pressControl(phone, 'Jon (you), Editor');
+    return phone;
+  }
 
-  await pressControl(phone, 'Jon (you), Editor');
-  await pressControl(phone, 'Leave counter');
-  await pressControl(phone, 'Leave');
+  test('returns to an empty Home', async () => {
+    const phone = await renderOwnMemberMenu();
 
-  expect(await phone.screen.findByText('No counters yet')).toBeVisible();
+    await pressControl(phone, 'Leave counter');
+    await pressControl(phone, 'Leave');
+
+    expect(await phone.screen.findByText('No counters yet')).toBeVisible();
+  });
+
+  test('returns to Home when the response is lost', async () => {
+    const phone = await renderOwnMemberMenu();
+    phone.network.dropResponses('leaveCounter');
+
+    await pressControl(phone, 'Leave counter');
+    await pressControl(phone, 'Leave');
+
+    expect(await phone.screen.findByText('No counters yet')).toBeVisible();
+  });
 });
 
 async function transferToJon(counterId: string, mia: TestDevice) {
