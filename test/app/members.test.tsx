@@ -49,7 +49,7 @@ test('shows "Counter removed" on the open screen of a removed member', async () 
 
 describe('leaving', () => {
   async function renderOwnMemberMenu() {
-    const {jon, counterId} = await createSharedCounter();
+    const {jon, counterId} = await createTwoMemberCounter();
     const phone = await renderMembers(counterId, jon);
     await pressControl(phone, 'Jon (you), Editor');
     return phone;
