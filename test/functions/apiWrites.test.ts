@@ -3,7 +3,7 @@ import {
   createApiClient,
   createIntegrator,
   expectRefusal,
-  type SendRequest,
+  type Integrator,
 } from '../support/apiClient';
 import {
   addMember,
@@ -14,16 +14,22 @@ import {
 } from '../support/counterBuilders';
 import {createTestDevice, type TestDevice} from '../support/testDevice';
 
-let device: TestDevice;
-let sendRequest: SendRequest;
+let integrator: Integrator;
 let counterId: string;
 
 beforeEach(async () => {
-  ({device, sendRequest} = await createIntegrator());
-  counterId = await createUpDownCounter(device, {startValue: 5, max: 10});
+  integrator = await createIntegrator();
+  counterId = await createUpDownCounter(integrator.device, {
+    startValue: 5,
+    max: 10,
+  });
 });
 
-function postChange(delta: number, headers = {}, send = sendRequest) {
+function postChange(
+  delta: number,
+  headers = {},
+  send = integrator.sendRequest,
+) {
   return send('POST', `/v1/counters/${counterId}/changes`, {
     body: {delta},
     headers,
@@ -31,11 +37,15 @@ function postChange(delta: number, headers = {}, send = sendRequest) {
 }
 
 function putValue(body: object) {
-  return sendRequest('PUT', `/v1/counters/${counterId}/value`, {body});
+  return integrator.sendRequest('PUT', `/v1/counters/${counterId}/value`, {
+    body,
+  });
 }
 
 function postReset(body?: object) {
-  return sendRequest('POST', `/v1/counters/${counterId}/reset`, {body});
+  return integrator.sendRequest('POST', `/v1/counters/${counterId}/reset`, {
+    body,
+  });
 }
 
 describe('POST /v1/counters/{id}/changes', () => {
@@ -66,7 +76,7 @@ describe('POST /v1/counters/{id}/changes', () => {
 
   test('scopes an Idempotency-Key to its API key', async () => {
     const headers = {'Idempotency-Key': '1'};
-    const otherClient = await createApiClient(device);
+    const otherClient = await createApiClient(integrator.device);
     await postChange(1, headers);
 
     expect(
@@ -76,9 +86,9 @@ describe('POST /v1/counters/{id}/changes', () => {
 
   test("applies a widget's retry once after its phone key was replaced", async () => {
     const headers = {'Idempotency-Key': 'tap-1'};
-    const oldClient = await createApiClient(device, 'phone');
+    const oldClient = await createApiClient(integrator.device, 'phone');
     await postChange(1, headers, oldClient.sendRequest);
-    const newClient = await createApiClient(device, 'phone');
+    const newClient = await createApiClient(integrator.device, 'phone');
 
     const {body} = await postChange(1, headers, newClient.sendRequest);
 
@@ -92,7 +102,7 @@ describe('POST /v1/counters/{id}/changes', () => {
   ] as const)(
     'logs a %s key that claims %s as source %s',
     async (kind, claim, source) => {
-      const client = await createApiClient(device, kind);
+      const client = await createApiClient(integrator.device, kind);
 
       await postChange(1, {'X-Countalong-Source': claim}, client.sendRequest);
 
@@ -104,7 +114,7 @@ describe('POST /v1/counters/{id}/changes', () => {
   );
 
   test('refuses a countdown', async () => {
-    counterId = await createCountdown(device);
+    counterId = await createCountdown(integrator.device);
 
     expectRefusal(await postChange(1), 409, {reason: 'wrong_counter_type'});
   });
@@ -119,7 +129,7 @@ describe('PUT /v1/counters/{id}/value', () => {
   });
 
   test('returns the current state for a stale version', async () => {
-    await applyDeltas(device, counterId, [1]);
+    await applyDeltas(integrator.device, counterId, [1]);
 
     expectRefusal(await putValue({value: 8, expectedVersion: 0}), 409, {
       reason: 'version_conflict',
@@ -138,13 +148,13 @@ describe('PUT /v1/counters/{id}/value', () => {
 
 describe('POST /v1/counters/{id}/reset', () => {
   test('returns to the start value without a body', async () => {
-    await applyDeltas(device, counterId, [3]);
+    await applyDeltas(integrator.device, counterId, [3]);
 
     expect((await postReset()).body).toEqual({value: 5, version: 2});
   });
 
   test('refuses a stale expectedVersion', async () => {
-    await applyDeltas(device, counterId, [3]);
+    await applyDeltas(integrator.device, counterId, [3]);
 
     expectRefusal(await postReset({expectedVersion: 0}), 409, {
       reason: 'version_conflict',
@@ -152,7 +162,9 @@ describe('POST /v1/counters/{id}/reset', () => {
   });
 
   test('restarts a streak on localDate', async () => {
-    counterId = await createDaysSinceCounter(device, {startAt: '2020-01-01'});
+    counterId = await createDaysSinceCounter(integrator.device, {
+      startAt: '2020-01-01',
+    });
 
     await postReset({localDate: '2020-01-13'});
 
@@ -173,13 +185,13 @@ describe.each([
   });
 
   test('is applied for an editor', async () => {
-    await addMember(owner, counterId, device, 'editor');
+    await addMember(owner, counterId, integrator.device, 'editor');
 
     expect((await sendWrite()).body.version).toBe(1);
   });
 
   test('is refused for a viewer', async () => {
-    await addMember(owner, counterId, device, 'viewer');
+    await addMember(owner, counterId, integrator.device, 'viewer');
 
     expectRefusal(await sendWrite(), 403, {reason: 'insufficient_role'});
   });

@@ -55,6 +55,8 @@ export async function createIntegrator() {
   return {device, ...(await createApiClient(device))};
 }
 
+export type Integrator = Awaited<ReturnType<typeof createIntegrator>>;
+
 export function expectRefusal(
   response: Awaited<ReturnType<SendRequest>>,
   status: number,
