@@ -18,6 +18,7 @@ import {startStorageProblemNotices} from './storageProblemService';
 import {combineSubscriptions} from './subscriptions';
 import {startSystemSync} from './systemService';
 import {createTaskQueue} from './taskQueue';
+import {superviseTask} from './taskSupervisor';
 import {createTicker} from './ticker';
 import {startWidgetSync} from './widgetService';
 
@@ -61,24 +62,14 @@ function startDeviceTasks(context: AppContext, deviceId: string): Unsubscribe {
 /** Runs the device tasks while the session status is `signed_in`. */
 function startDeviceTaskSupervisor(context: AppContext): Unsubscribe {
   const {identity, session} = context.stores;
-  let runningDeviceId: string | null = null;
-  let stopTasks: Unsubscribe | null = null;
-
-  function updateTasks() {
-    const isSignedIn = session.getState().status === 'signed_in';
-    const deviceId = isSignedIn ? identity.getState().deviceId : null;
-    if (deviceId !== runningDeviceId) {
-      runningDeviceId = deviceId;
-      stopTasks?.();
-      stopTasks = deviceId ? startDeviceTasks(context, deviceId) : null;
-    }
-  }
-
-  return combineSubscriptions([
-    identity.subscribe(updateTasks),
-    session.subscribe(updateTasks),
-    () => stopTasks?.(),
-  ]);
+  return superviseTask(
+    [identity, session],
+    () =>
+      session.getState().status === 'signed_in'
+        ? identity.getState().deviceId
+        : null,
+    deviceId => startDeviceTasks(context, deviceId),
+  );
 }
 
 type StartTask = (context: AppContext) => Unsubscribe;

@@ -4,7 +4,7 @@ import {getBackoffDelayMs} from '../Domain/backoff';
 import type {Unsubscribe} from '../Platform/system';
 import {selectIsPro} from '../Stores/accountStore';
 import type {AppContext} from './appContext';
-import {combineSubscriptions} from './subscriptions';
+import {superviseTask} from './taskSupervisor';
 
 const KEY_LABEL = 'Widgets and shortcuts';
 
@@ -59,29 +59,22 @@ function startKeyTask(
 /** Runs while a Pro device is signed in and connected. */
 export function startWidgetKeySync(context: AppContext): Unsubscribe {
   const {account, identity, preferences, session, system} = context.stores;
-  let runningTaskId: string | null = null;
-  let stopTask: Unsubscribe | null = null;
 
-  function updateTask() {
+  function selectInput() {
+    const {deviceId} = identity.getState();
     const isEligible =
+      deviceId !== null &&
       session.getState().status === 'signed_in' &&
       system.getState().isConnected &&
       selectIsPro(account.getState());
-    const deviceId = isEligible ? identity.getState().deviceId : null;
-    const {widgetKeyId} = preferences.getState();
-    const taskId = deviceId && `${deviceId}/${widgetKeyId}`;
-    if (taskId !== runningTaskId) {
-      runningTaskId = taskId;
-      stopTask?.();
-      stopTask = deviceId ? startKeyTask(context, deviceId, widgetKeyId) : null;
-    }
+    return isEligible
+      ? {deviceId, keyId: preferences.getState().widgetKeyId}
+      : null;
   }
 
-  updateTask();
-  return combineSubscriptions([
-    ...[account, identity, preferences, session, system].map(store =>
-      store.subscribe(updateTask),
-    ),
-    () => stopTask?.(),
-  ]);
+  return superviseTask(
+    [account, identity, preferences, session, system],
+    selectInput,
+    ({deviceId, keyId}) => startKeyTask(context, deviceId, keyId),
+  );
 }
