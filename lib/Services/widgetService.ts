@@ -8,26 +8,30 @@ import {
 } from '../Domain/widgetSnapshot';
 import {buildWidgetCounter, getWidgetIcon} from '../Helpers/widgetHelper';
 import type {Unsubscribe} from '../Platform/system';
+import {selectIsPro} from '../Stores/accountStore';
 import {selectIsOnline} from '../Stores/systemStore';
 import type {AppContext} from './appContext';
 import {combineSubscriptions, subscribeToSelection} from './subscriptions';
 import {startWidgetKeySync} from './widgetKeyService';
 
 const PUBLISH_DELAY_MS = SECOND_MS;
+/** Each changed counter is a file, so a larger burst, as after a reconnect, goes into one snapshot. */
+const MAX_CHANGED_COUNTERS = 20;
 
 /** Records are immutable, so a tap rebuilds only its own counter. */
 type CounterCache = WeakMap<CounterRecord, WidgetCounter>;
 
 function listWidgetCounters(
   {services, stores, ticker}: AppContext,
+  counterIds: string[],
   cache: CounterCache,
 ): WidgetCounter[] {
   const system = stores.system.getState();
-  const {entries, memberCounterIds} = stores.counters.list.getState();
+  const {memberCounterIds} = stores.counters.list.getState();
   const isCurrent = selectIsOnline(system) && memberCounterIds !== null;
   const phoneNowMs = Math.round(services.clock.getNowMs());
-  return entries
-    .flatMap(({counter}) => stores.counters.getRecord(counter.id) ?? [])
+  return counterIds
+    .flatMap(counterId => stores.counters.getRecord(counterId) ?? [])
     .map(record => {
       const counter =
         cache.get(record) ??
@@ -48,7 +52,9 @@ function buildSnapshot(
   isPro: boolean,
   cache: CounterCache,
 ): WidgetSnapshot {
-  const counters = isPro ? listWidgetCounters(context, cache) : [];
+  const {entries} = context.stores.counters.list.getState();
+  const counterIds = isPro ? entries.map(({counter}) => counter.id) : [];
+  const counters = listWidgetCounters(context, counterIds, cache);
   const iconNames = [...new Set(counters.map(({icon}) => icon))];
   return {
     formatVersion: WIDGET_FORMAT_VERSION,
@@ -62,46 +68,87 @@ function buildSnapshot(
   };
 }
 
-/** Publishes once changes pause, and at once when the app leaves the screen or stops. */
+/**
+ * Publishes once changes pause: the changed counters after taps, and the whole
+ * snapshot after any other change. Leaving the screen or stopping publishes at once.
+ */
 function startSnapshotPublishing(context: AppContext): Unsubscribe {
   const {services, stores} = context;
+  const changedIds = new Set<string>();
+  let isSnapshotStale = false;
   let cache: CounterCache = new WeakMap();
-  let publishTimer: ReturnType<typeof setTimeout> | null = null;
+  let publishTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function clearSchedule() {
+    clearTimeout(publishTimer);
+    publishTimer = undefined;
+    isSnapshotStale = false;
+    changedIds.clear();
+  }
+
+  function handleFailure(error: unknown) {
+    isSnapshotStale = true;
+    services.crashReporter.reportError(error);
+  }
 
   function publishSnapshot() {
-    if (publishTimer !== null) {
-      clearTimeout(publishTimer);
-      publishTimer = null;
-    }
+    clearSchedule();
     const {device} = stores.account.getState();
     if (device) {
       const snapshot = buildSnapshot(context, device.isPro, cache);
       services.widgets
         .publishSnapshot(JSON.stringify(snapshot))
-        .catch(error => services.crashReporter.reportError(error));
+        .catch(handleFailure);
+    }
+  }
+
+  function publishCounters() {
+    const counterIds = [...changedIds];
+    clearSchedule();
+    if (selectIsPro(stores.account.getState())) {
+      const counters = listWidgetCounters(context, counterIds, cache);
+      services.widgets
+        .publishCounters(JSON.stringify(counters))
+        .catch(handleFailure);
+    }
+  }
+
+  function publishChanges() {
+    if (isSnapshotStale || changedIds.size > MAX_CHANGED_COUNTERS) {
+      publishSnapshot();
+    } else {
+      publishCounters();
     }
   }
 
   function schedulePublish() {
-    if (publishTimer !== null) {
-      clearTimeout(publishTimer);
-    }
-    publishTimer = setTimeout(publishSnapshot, PUBLISH_DELAY_MS);
+    clearTimeout(publishTimer);
+    publishTimer = setTimeout(publishChanges, PUBLISH_DELAY_MS);
+  }
+
+  function scheduleCounter(counterId: string) {
+    changedIds.add(counterId);
+    schedulePublish();
+  }
+
+  function scheduleSnapshot() {
+    isSnapshotStale = true;
+    schedulePublish();
   }
 
   function rebuildCounters() {
     cache = new WeakMap();
-    schedulePublish();
+    scheduleSnapshot();
   }
 
-  schedulePublish();
+  scheduleSnapshot();
   return combineSubscriptions([
-    stores.counters.subscribeToRecords(schedulePublish),
-    stores.counters.list.subscribe(schedulePublish),
+    stores.counters.subscribeToRecords(scheduleCounter),
+    stores.counters.list.subscribe(scheduleSnapshot),
     subscribeToSelection(
       stores.account,
       state => state.device?.isPro,
-      schedulePublish,
+      scheduleSnapshot,
     ),
     subscribeToSelection(
       stores.preferences,
@@ -114,7 +161,7 @@ function startSnapshotPublishing(context: AppContext): Unsubscribe {
       state => state.isForeground,
       isForeground => (isForeground ? rebuildCounters() : publishSnapshot()),
     ),
-    () => publishTimer !== null && publishSnapshot(),
+    () => publishTimer !== undefined && publishSnapshot(),
   ]);
 }
 

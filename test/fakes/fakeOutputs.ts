@@ -1,4 +1,8 @@
 /** Fakes that record what the app hands to the phone. */
+import type {
+  WidgetCounter,
+  WidgetSnapshot,
+} from '../../lib/Domain/widgetSnapshot';
 import type {CrashReporter} from '../../lib/Platform/crashReporter';
 import type {
   ClipboardAccess,
@@ -62,9 +66,24 @@ export class FakeCrashReporter implements CrashReporter {
 export class FakeWidgetBridge implements WidgetBridge {
   snapshotJson: string | null = null;
   apiKey: string | null = null;
+  /** The argument of the latest `publishSnapshot` or `publishCounters` call. */
+  lastPublishedJson: string | null = null;
 
   async publishSnapshot(snapshotJson: string) {
+    this.lastPublishedJson = snapshotJson;
     this.snapshotJson = snapshotJson;
+  }
+
+  async publishCounters(countersJson: string) {
+    this.lastPublishedJson = countersJson;
+    const published: WidgetCounter[] = JSON.parse(countersJson);
+    if (this.snapshotJson !== null) {
+      const snapshot: WidgetSnapshot = JSON.parse(this.snapshotJson);
+      const counters = snapshot.counters.map(
+        counter => published.find(({id}) => id === counter.id) ?? counter,
+      );
+      this.snapshotJson = JSON.stringify({...snapshot, counters});
+    }
   }
 
   async setApiKey(apiKey: string) {

@@ -4,6 +4,7 @@ import com.google.gson.Gson
 import com.google.gson.JsonParser
 import java.io.File
 import java.io.IOException
+import java.nio.file.Files
 import java.time.Clock
 import java.time.Instant
 import java.time.LocalDate
@@ -50,8 +51,8 @@ private fun describeContent(content: WidgetContent): DisplayDescription {
 }
 
 /** A store that holds the snapshot fixture, with a mock as its API. */
-private class TestPhone(val api: MockApi) {
-    val file: File = File.createTempFile("widget_state", ".json").apply { deleteOnExit() }
+private class TestPhone(val api: MockApi, val directory: File) {
+    val file = directory.resolve("widget_state.json")
     val snapshotJson = readFixture("widgetSnapshot").replace("https://api.countalong.example", api.origin)
     var store = WidgetStore(file).apply { publishSnapshot(snapshotJson) }
     val sync get() = WidgetSync(store, CLOCK) { API_KEY }
@@ -63,6 +64,12 @@ private class TestPhone(val api: MockApi) {
 
     fun tapIncrement() = sync.enqueueChange("tally", 2, "widget")
 
+    fun publishTally(value: Long, version: Long) {
+        val tally = Gson().fromJson(snapshotJson, WidgetSnapshot::class.java).counters.first { it.id == "tally" }
+        val published = tally.copy(version = version, upDown = tally.upDown?.copy(value = value))
+        store.publishCounters(Gson().toJson(listOf(published)))
+    }
+
     fun assertRequest(name: String, counterId: String, index: Int = 0) {
         val template = JsonParser.parseString(readFixture("widgetRequests")).asJsonObject[name].toString()
         val json = template.replace("{id}", counterId).replace("{today}", LocalDate.now().toString())
@@ -71,7 +78,12 @@ private class TestPhone(val api: MockApi) {
 }
 
 private fun runTest(title: String, body: TestPhone.() -> Unit) {
-    MockApi().use { TestPhone(it).body() }
+    val directory = Files.createTempDirectory("widget_store").toFile()
+    try {
+        MockApi().use { TestPhone(it, directory).body() }
+    } finally {
+        directory.deleteRecursively()
+    }
     println("ok: $title")
 }
 
@@ -158,6 +170,56 @@ private fun checkQueue() {
     }
 }
 
+private fun checkPublishedCounters() {
+    runTest("shows a published counter") {
+        publishTally(value = 1484, version = 9)
+        assertEquals("1,484", getDisplay("tally").headline)
+    }
+    runTest("leaves the state file unchanged when a counter is published") {
+        val stateJson = file.readText()
+        publishTally(value = 1484, version = 9)
+        assertEquals(stateJson, file.readText())
+    }
+    runTest("keeps a published counter across a restart") {
+        publishTally(value = 1484, version = 9)
+        assertEquals(store.readState(), WidgetStore(file).readState())
+    }
+    runTest("ignores an older published counter") {
+        publishTally(value = 1478, version = 6)
+        store = WidgetStore(file)
+        assertEquals("1,480", getDisplay("tally").headline)
+    }
+    runTest("counts an unacknowledged tap once when a published counter already includes it") {
+        tapIncrement()
+        publishTally(value = 1482, version = 8)
+        store = WidgetStore(file)
+        assertEquals("1,482", getDisplay("tally").headline)
+    }
+    runTest("adds a later tap to a published counter") {
+        publishTally(value = 1470, version = 9)
+        tapIncrement()
+        store = WidgetStore(file)
+        assertEquals("1,472", getDisplay("tally").headline)
+    }
+    runTest("prefers a later snapshot to a published counter of the same version") {
+        publishTally(value = 1484, version = 7)
+        store.publishSnapshot(snapshotJson)
+        store = WidgetStore(file)
+        assertEquals("1,480", getDisplay("tally").headline)
+    }
+    runTest("deletes the published counters with the state") {
+        publishTally(value = 1484, version = 9)
+        store.clearState()
+        assertEquals(listOf(file), directory.walk().filter { it.isFile }.toList())
+    }
+    runTest("opens a format 1 state file with its unsent tap") {
+        val change = """{"id":"a","counterId":"tally","delta":2,"source":"widget"}"""
+        file.writeText("""{"snapshot":$snapshotJson,"pendingChanges":[$change]}""")
+        store = WidgetStore(file)
+        assertEquals("1,482" to "1 unsent", getDisplay("tally").run { headline to caption })
+    }
+}
+
 private fun checkRefresh() {
     runTest("shows a streak that another member reset") {
         api.addResponse(200, """{"name":"A","role":"owner","value":1,"version":8,"startAt":"2027-01-10"}""")
@@ -198,5 +260,6 @@ fun main() {
     checkDisplayCases()
     checkRequests()
     checkQueue()
+    checkPublishedCounters()
     checkRefresh()
 }

@@ -2,6 +2,7 @@ import {TurboModuleRegistry, type TurboModule} from 'react-native';
 
 export interface Spec extends TurboModule {
   publishSnapshot(snapshotJson: string): Promise<void>;
+  publishCounters(countersJson: string): Promise<void>;
   setApiKey(apiKey: string): Promise<void>;
   clearWidgetData(): Promise<void>;
 }
