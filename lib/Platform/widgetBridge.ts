@@ -5,6 +5,8 @@ export interface WidgetBridge {
   publishCounters(countersJson: string): Promise<void>;
   /** Stores the phone's API key in secure storage that the widgets can read. */
   setApiKey(apiKey: string): Promise<void>;
+  /** Counts the widget taps and shortcut changes that the API has not acknowledged. */
+  countPendingChanges(): Promise<number>;
   /** Removes the key, the snapshot and unsent widget taps. */
   clearWidgetData(): Promise<void>;
 }

@@ -5,7 +5,10 @@ import {countUnsentOperations} from './localIdentityService';
 import {showDialog} from './overlayService';
 
 /** Returns null when the phone has nothing to lose. */
-export function describeSwitchLoss(context: AppContext): string | null {
+export function describeSwitchLoss(
+  context: AppContext,
+  unsentCount: number,
+): string | null {
   const {account, counters, system} = context.stores;
   const {locale} = system.getState();
   const {device, groups} = account.getState();
@@ -14,7 +17,6 @@ export function describeSwitchLoss(context: AppContext): string | null {
     counters.getCounterIds().length,
     device?.ownedCounterCount ?? 0,
   );
-  const unsentCount = countUnsentOperations(context);
   const lostItems = [
     counterCount > 0 && formatCount(counterCount, 'counter', locale),
     groups.length > 0 && formatCount(groups.length, 'group', locale),
@@ -34,7 +36,10 @@ export function describeSwitchLoss(context: AppContext): string | null {
 }
 
 export async function confirmSwitch(context: AppContext): Promise<boolean> {
-  const message = describeSwitchLoss(context);
+  const message = describeSwitchLoss(
+    context,
+    await countUnsentOperations(context),
+  );
   return (
     message === null ||
     showDialog(context, {

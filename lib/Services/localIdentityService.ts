@@ -35,14 +35,22 @@ export function changeIdentity(
   });
 }
 
-export function countUnsentOperations({stores}: AppContext): number {
+/** Includes the changes that widgets and shortcuts have queued. */
+export async function countUnsentOperations({
+  services,
+  stores,
+}: AppContext): Promise<number> {
+  // Unreadable widget data must not block a sign-out or a switch.
+  const widgetChangeCount = await services.widgets
+    .countPendingChanges()
+    .catch(() => 0);
   return stores.counters
     .getCounterIds()
     .flatMap(counterId => stores.counters.getRecord(counterId) ?? [])
     .reduce(
       (count, {pendingOps, failedOps}) =>
         count + pendingOps.length + failedOps.length,
-      0,
+      widgetChangeCount,
     );
 }
 

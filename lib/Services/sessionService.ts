@@ -42,7 +42,7 @@ async function signIn(context: AppContext, signal: AbortSignal): Promise<void> {
     await adoptDevice(context, device);
   } else if (deviceId) {
     await endSession(context, {
-      unsentOperationCount: countUnsentOperations(context),
+      unsentOperationCount: await countUnsentOperations(context),
     });
   } else if (displayName) {
     await adoptDevice(context, await registerDevice(context, displayName));

@@ -1,4 +1,5 @@
 import {MINUTE_MS} from '../../lib/Domain/durations';
+import {hashSecret} from '../../lib/Domain/secrets';
 import type {WidgetSnapshot} from '../../lib/Domain/widgetSnapshot';
 import {changeValue} from '../../lib/Services/operationService';
 import {deletePersonalData} from '../../lib/Services/personalDataService';
@@ -16,7 +17,7 @@ import {
 } from '../support/counterBuilders';
 import {waitForDialog} from '../support/headlessCounters';
 import {startHeadlessPhone, type HeadlessPhone} from '../support/headlessPhone';
-import {createTestDevice, setPro} from '../support/testDevice';
+import {createTestDevice, setPro, type TestDevice} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
 
 function readSnapshot({widgets}: HeadlessPhone): WidgetSnapshot | null {
@@ -257,6 +258,52 @@ describe('the phone key', () => {
 
     const newKey = await waitForKey(phone, apiKey);
     expect(await fetchStatus(newKey, otherCounterId)).toBe(200);
+  });
+});
+
+describe('unsent widget taps', () => {
+  async function revokeSession(device: TestDevice, phone: HeadlessPhone) {
+    await device.callFunction('replaceRecoveryCode', {
+      secretHash: hashSecret(device.deviceId),
+    });
+    const {identity} = phone.context.stores;
+    return waitUntil(() => identity.getState().signOutNotice);
+  }
+
+  test("are added to the app's own in the switch warning", async () => {
+    const {counterId, phone} = await startProPhone();
+    const other = await createTestDevice();
+    await waitForValue(phone, 5);
+    phone.network.holdRequests('changeCounter');
+    changeValue(phone.context, counterId, 1);
+    phone.widgets.pendingChangeCount = 3;
+
+    const restoration = restoreIdentity(phone.context, other.recoveryCode);
+    const dialog = await waitForDialog(phone);
+    dialog.submitAnswer(false);
+    await restoration;
+
+    expect(dialog.message).toContain('4 unsent changes will be lost.');
+  });
+
+  test('are counted in the sign-out notice', async () => {
+    const {device, phone} = await startProPhone();
+    phone.widgets.pendingChangeCount = 3;
+
+    const notice = await revokeSession(device, phone);
+
+    expect(notice).toEqual({unsentOperationCount: 3});
+  });
+
+  test('do not block a sign-out when they are unreadable', async () => {
+    const {device, phone} = await startProPhone();
+    jest
+      .spyOn(phone.widgets, 'countPendingChanges')
+      .mockRejectedValue(new Error('The state file is unreadable'));
+
+    const notice = await revokeSession(device, phone);
+
+    expect(notice).toEqual({unsentOperationCount: 0});
   });
 });
 

@@ -68,6 +68,7 @@ export class FakeWidgetBridge implements WidgetBridge {
   apiKey: string | null = null;
   /** The argument of the latest `publishSnapshot` or `publishCounters` call. */
   lastPublishedJson: string | null = null;
+  pendingChangeCount = 0;
 
   async publishSnapshot(snapshotJson: string) {
     this.lastPublishedJson = snapshotJson;
@@ -90,7 +91,12 @@ export class FakeWidgetBridge implements WidgetBridge {
     this.apiKey = apiKey;
   }
 
+  async countPendingChanges() {
+    return this.pendingChangeCount;
+  }
+
   async clearWidgetData() {
+    this.pendingChangeCount = 0;
     this.snapshotJson = null;
     this.apiKey = null;
   }

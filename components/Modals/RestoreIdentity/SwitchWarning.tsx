@@ -1,9 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useStore} from 'zustand';
 import {describeSwitchLoss} from '../../../lib/Services/identitySwitchService';
+import {countUnsentOperations} from '../../../lib/Services/localIdentityService';
 import {Notice} from '../../Controls';
 import {useCounterEntries} from '../../Hooks/storeHooks';
 import {useAppContext} from '../../Hooks/useAppContext';
+import {useAsyncValue} from '../../Hooks/useAsyncValue';
 
 export function SwitchWarning() {
   const context = useAppContext();
@@ -11,7 +14,10 @@ export function SwitchWarning() {
   // `describeSwitchLoss` reads these stores.
   useCounterEntries();
   useStore(context.stores.account);
-  const message = describeSwitchLoss(context);
+  const {result} = useAsyncValue(
+    useCallback(() => countUnsentOperations(context), [context]),
+  );
+  const message = describeSwitchLoss(context, result?.isOk ? result.value : 0);
   return (
     message && (
       <Notice

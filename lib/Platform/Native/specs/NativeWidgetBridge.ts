@@ -4,6 +4,7 @@ export interface Spec extends TurboModule {
   publishSnapshot(snapshotJson: string): Promise<void>;
   publishCounters(countersJson: string): Promise<void>;
   setApiKey(apiKey: string): Promise<void>;
+  countPendingChanges(): Promise<number>;
   clearWidgetData(): Promise<void>;
 }
 
