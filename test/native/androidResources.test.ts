@@ -1,11 +1,14 @@
 import path from 'node:path';
 import {PALETTES} from '../../styles/palettes';
 import {
-  ANDROID_MAIN,
+  kotlinFiles,
+  MANIFEST_PATH,
+  readResource,
+  resourceFiles,
+} from './support/androidFiles';
+import {
   findElements,
   findMatches,
-  KOTLIN_ROOT,
-  listFiles,
   readText,
   readXml,
   type XmlElement,
@@ -22,8 +25,6 @@ const REMOTE_VIEW_TAGS = [
   'include',
 ];
 
-const resourceFiles = listFiles([`${ANDROID_MAIN}/res`], /\.xml$/);
-
 /** Returns names such as `string/app_name`. */
 function listDefinitions(filePath: string): string[] {
   const [type] = path.basename(path.dirname(filePath)).split('-');
@@ -34,10 +35,8 @@ function listDefinitions(filePath: string): string[] {
 }
 
 function listReferences(): string[] {
-  const xml = [...resourceFiles, `${ANDROID_MAIN}/AndroidManifest.xml`]
-    .map(readText)
-    .join();
-  const kotlin = listFiles([KOTLIN_ROOT], /\.kt$/).map(readText).join();
+  const xml = [...resourceFiles, MANIFEST_PATH].map(readText).join();
+  const kotlin = kotlinFiles.map(readText).join();
   const pushService = readText('lib/Platform/Native/pushService.ts');
   return [
     ...findMatches(xml, /@([a-z]+\/[\w.]+)/g),
@@ -84,7 +83,7 @@ test('builds the widget layouts from views that RemoteViews supports', () => {
 });
 
 test('has an adaptive launcher icon with a monochrome layer', () => {
-  const icon = readXml(`${ANDROID_MAIN}/res/mipmap-anydpi/ic_launcher.xml`);
+  const icon = readResource('mipmap-anydpi/ic_launcher');
 
   expect(listTags(icon)).toEqual([
     'adaptive-icon',
@@ -95,10 +94,9 @@ test('has an adaptive launcher icon with a monochrome layer', () => {
 });
 
 test("uses the navy palette's colours as the brand colours", () => {
-  const colours = findElements(
-    readXml(`${ANDROID_MAIN}/res/values/colors.xml`),
-    'color',
-  ).map(({attributes, text}) => [attributes.name, text]);
+  const colours = findElements(readResource('values/colors'), 'color').map(
+    ({attributes, text}) => [attributes.name, text],
+  );
 
   expect(Object.fromEntries(colours)).toMatchObject({
     brand_base: PALETTES.navy.base,
