@@ -28,6 +28,8 @@ function runKotlinCore(): void {
   const classDirectory = `${OUTPUT_DIRECTORY}/classes`;
   runCommandSync('kotlinc', [
     ...[`${KOTLIN_ROOT}/widget/core`, 'test/native/kotlin'],
+    // Gradle compiles with Kotlin 2.1.
+    ...['-language-version', '2.1', '-api-version', '2.1'],
     ...['-Werror', '-classpath', GSON_JAR, '-d', classDirectory],
   ]);
   runCommandSync('kotlin', [
