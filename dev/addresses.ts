@@ -6,11 +6,14 @@ export const LOOPBACK_HOST = '127.0.0.1';
 
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
+const PROXIED_FIRESTORE_PORT = 8083;
 
 export function getPorts(portOffset: number) {
   return {
     auth: emulators.auth.port + portOffset,
     firestore: emulators.firestore.port + portOffset,
+    /** The emulator's own port while its proxy listens on `firestore`. */
+    proxiedFirestore: PROXIED_FIRESTORE_PORT + portOffset,
     firestoreWebsocket: emulators.firestore.websocketPort + portOffset,
     functions: emulators.functions.port + portOffset,
     hub: emulators.hub.port + portOffset,

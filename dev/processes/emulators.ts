@@ -16,6 +16,7 @@ import {
   LOOPBACK_HOST,
   PROJECT_ID,
 } from '../addresses';
+import {startFirestoreProxy} from '../firestoreProxy/firestoreProxy';
 import {createFunctionsBuildOptions} from '../functionsBuild';
 import {resolveFromRoot} from '../paths';
 import {startServerProcess} from './childProcess';
@@ -34,6 +35,8 @@ export interface EmulatorOptions {
   functionsEntry?: string;
   /** Rebuilds the functions when a source file changes. */
   isWatching?: boolean;
+  /** Serves Firestore through `dev/firestoreProxy`, on loopback only. */
+  hasFirestoreProxy?: boolean;
   onLine?(line: string): void;
 }
 
@@ -43,7 +46,12 @@ function writeJson(filePath: string, content: object): void {
 }
 
 /** Writes a Firebase project with shifted ports, whose functions are the emulator build. */
-function writeProject(directory: string, host: string, portOffset: number) {
+function writeProject(
+  directory: string,
+  host: string,
+  portOffset: number,
+  firestorePort: number,
+) {
   const ports = getPorts(portOffset);
   writeJson(path.join(directory, 'firebase.json'), {
     firestore: {rules: resolveFromRoot(firebaseConfig.firestore.rules)},
@@ -53,7 +61,7 @@ function writeProject(directory: string, host: string, portOffset: number) {
       auth: {host, port: ports.auth},
       firestore: {
         host,
-        port: ports.firestore,
+        port: firestorePort,
         websocketPort: ports.firestoreWebsocket,
       },
       functions: {host, port: ports.functions},
@@ -108,11 +116,20 @@ async function warmWorkers(portOffset: number, logPath: string) {
 
 export async function assertEmulatorsCanStart(portOffset: number) {
   assertEmulatorPrerequisites();
-  const {auth, firestore, firestoreWebsocket, functions, hub, eventarc, tasks} =
-    getPorts(portOffset);
+  const {
+    auth,
+    firestore,
+    proxiedFirestore,
+    firestoreWebsocket,
+    functions,
+    hub,
+    eventarc,
+    tasks,
+  } = getPorts(portOffset);
   await assertPortsFree({
     auth,
     firestore,
+    proxiedFirestore,
     firestoreWebsocket,
     functions,
     hub,
@@ -128,12 +145,22 @@ export async function startEmulators({
   dataDirectory,
   functionsEntry = 'dev/functions/emulatorEntry.ts',
   isWatching = false,
+  hasFirestoreProxy = false,
   onLine,
 }: EmulatorOptions): Promise<void> {
   await assertEmulatorsCanStart(portOffset);
   const directory = resolveFromRoot(`build/emulators-${portOffset}`);
   const logPath = path.join(directory, 'emulators.log');
-  writeProject(directory, host, portOffset);
+  const {firestore, proxiedFirestore} = getPorts(portOffset);
+  if (hasFirestoreProxy) {
+    await startFirestoreProxy(firestore, proxiedFirestore);
+  }
+  writeProject(
+    directory,
+    host,
+    portOffset,
+    hasFirestoreProxy ? proxiedFirestore : firestore,
+  );
   writeFileSync(logPath, '');
   await buildFunctions(functionsEntry, directory, isWatching);
 

@@ -15,15 +15,16 @@ function getWorkerCount(jestArgs: string[]): number {
 
 runScript(async () => {
   const jestArgs = process.argv.slice(2);
-  // Each Jest worker gets its own emulators. When a client closes a listen stream
-  // during a commit, the Firestore emulator fails that commit, whoever sent it.
+  // Each Jest worker gets its own emulators, so that no two test files share one.
   const workerOffsets = Array.from(
     {length: getWorkerCount(jestArgs)},
     (_, index) => TEST_PORT_OFFSET + index * WORKER_PORT_STEP,
   );
   console.log('Starting the emulators...');
   await Promise.all(
-    workerOffsets.map(offset => startEmulators({portOffset: offset})),
+    workerOffsets.map(offset =>
+      startEmulators({portOffset: offset, hasFirestoreProxy: true}),
+    ),
   );
   return runCommand(
     process.execPath,

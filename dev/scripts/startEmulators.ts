@@ -7,6 +7,7 @@ runScript(async () => {
   await startEmulators({
     portOffset,
     isWatching: true,
+    hasFirestoreProxy: true,
     onLine: printEmulatorLine,
   });
   console.log(

@@ -1,13 +1,5 @@
 import {format} from 'node:util';
 
-/** Handled by streamRecovery.ts. */
-export const CORRUPT_STREAM_PATTERN =
-  /Received message larger than max|Using maximum backoff delay/;
-
-/** The emulator cancels a listen stream that it failed to frame, and the SDK reconnects by itself. */
-const CANCELLED_STREAM_PATTERN =
-  /GrpcConnection RPC 'Listen' stream \w+ error\. Code: (1|13) /;
-
 let messages: string[] = [];
 let expectedPatterns: RegExp[] = [];
 
@@ -17,13 +9,7 @@ export function allowConsoleMessage(pattern: RegExp): void {
 }
 
 export function recordConsoleMessage(...args: unknown[]): void {
-  const message = format(...args);
-  if (
-    !CORRUPT_STREAM_PATTERN.test(message) &&
-    !CANCELLED_STREAM_PATTERN.test(message)
-  ) {
-    messages.push(message);
-  }
+  messages.push(format(...args));
 }
 
 /** Throws if an error or warning was recorded that no `allowConsoleMessage` call covers. */

@@ -14,7 +14,6 @@ import {hashSecret} from '../../lib/Domain/secrets';
 import type {TestLogin} from '../fakes/onboarding';
 import {adminFirestore} from './admin';
 import {addTestCleanup} from './cleanup';
-import {recoverCorruptStreams} from './streamRecovery';
 
 export interface TestClient extends FirebaseClients {
   callFunction: CallFunction;
@@ -28,10 +27,7 @@ export interface TestDeviceOptions {
 }
 
 /** Returns signed-out Firebase clients, which are closed after the test. */
-export function createTestClient(
-  urls = emulatorUrls,
-  isConnected = () => true,
-): TestClient {
+export function createTestClient(urls = emulatorUrls): TestClient {
   const clients = createEmulatorClients(
     urls,
     inMemoryPersistence,
@@ -41,7 +37,6 @@ export function createTestClient(
     await terminate(clients.firestore);
     await deleteApp(clients.auth.app);
   });
-  recoverCorruptStreams(clients.firestore, isConnected);
   return {...clients, callFunction: createCallFunction(clients.functions)};
 }
 

@@ -110,13 +110,10 @@ export abstract class TestPhone extends FakePlatform {
   }
 
   private createClient() {
-    return createTestClient(
-      {
-        ...emulatorUrls,
-        authOrigin: this.authProxy.origin,
-      },
-      () => this.connectivity.isConnected,
-    );
+    return createTestClient({
+      ...emulatorUrls,
+      authOrigin: this.authProxy.origin,
+    });
   }
 
   private launchApp(firebase: Services['firebase']): void {
