@@ -9,6 +9,7 @@ import {startCounterSync} from './counterSyncService';
 import {startLinkHandling} from './linkService';
 import {startNotificationScheduler} from './notificationScheduler';
 import {startOperationSender} from './operationSender';
+import {startPendingNotices} from './pendingNoticeService';
 import {startPurchaseRecovery} from './purchaseService';
 import {startPushMessages} from './pushMessageService';
 import {startReminderEnabling} from './reminderService';
@@ -83,6 +84,7 @@ const INTERACTIVE_TASKS: StartTask[] = [
   startLinkHandling,
   startNotificationScheduler,
   startBackgroundRefresh,
+  startPendingNotices,
 ];
 
 function startAfterHydration(

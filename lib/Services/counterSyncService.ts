@@ -10,8 +10,8 @@ import type {Membership} from '../Domain/documents';
 import {SECOND_MS} from '../Domain/durations';
 import type {Unsubscribe} from '../Platform/system';
 import type {AppContext} from './appContext';
-import {showToast} from './overlayService';
-import {showDroppedChanges} from './refusalService';
+import {queueRemovalNotice} from './pendingNoticeService';
+import {reportDroppedChanges} from './refusalService';
 
 /** A reconnect serves from the cache for a moment, which must not flash the offline banner. */
 const UNREACHABLE_DELAY_MS = 3 * SECOND_MS;
@@ -30,17 +30,14 @@ function removeCounter(context: AppContext, counterId: string): void {
   counters.setRecord(counterId, null);
   const unsavedCount = record.pendingOps.length + record.failedOps.length;
   if (unsavedCount > 0) {
-    showDroppedChanges(
+    reportDroppedChanges(
       context,
       record.counter.name,
       unsavedCount,
       'counter_removed',
     );
   } else {
-    showToast(context, {
-      message: `Counter removed: “${record.counter.name}”`,
-      tone: 'info',
-    });
+    queueRemovalNotice(context, record.counter.name);
   }
 }
 

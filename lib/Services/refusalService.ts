@@ -5,6 +5,7 @@ import type {PendingOp} from '../Domain/pendingOp';
 import {formatNumber} from '../Helpers/numberHelper';
 import type {AppContext} from './appContext';
 import {dismissToast, showDialog, showToast} from './overlayService';
+import {queueDroppedChangeNotice} from './pendingNoticeService';
 
 /** Why a change was dropped, for each reason that a retry cannot fix. */
 const FINAL_REFUSAL_CAUSES = {
@@ -20,19 +21,17 @@ export function isFinalRefusal(reason: FailureReason): reason is FinalReason {
   return reason in FINAL_REFUSAL_CAUSES;
 }
 
-export function showDroppedChanges(
+export function reportDroppedChanges(
   context: AppContext,
   counterName: string,
   count: number,
   reason: FinalReason,
 ): void {
   const subject = count === 1 ? 'Your change' : `Your ${count} changes`;
-  showDialog(context, {
-    icon: 'warning',
-    title: 'Change not saved',
-    message: `${subject} to “${counterName}” couldn't be saved because ${FINAL_REFUSAL_CAUSES[reason]}.`,
-    confirmLabel: 'OK',
-  });
+  queueDroppedChangeNotice(
+    context,
+    `${subject} to “${counterName}” couldn't be saved because ${FINAL_REFUSAL_CAUSES[reason]}.`,
+  );
 }
 
 /** Lost access drops the whole queue; any other refusal drops only `batch`. */
@@ -51,7 +50,7 @@ export function dropOperations(
   counters.updateRecord(counterId, current =>
     removeOperations(current, dropped),
   );
-  showDroppedChanges(context, record.counter.name, dropped.length, reason);
+  reportDroppedChanges(context, record.counter.name, dropped.length, reason);
 }
 
 function askToOverwrite(

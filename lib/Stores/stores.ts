@@ -4,6 +4,7 @@ import {createAccountStore} from './accountStore';
 import {createCounterStore} from './counterStore';
 import {createNotificationStore} from './notificationStore';
 import {createOverlayStore} from './overlayStore';
+import {createPendingNoticeStore} from './pendingNoticeStore';
 import {createPersistence, type StorageProblem} from './persistence';
 import {createPreferenceStore} from './preferenceStore';
 import {createIdentityStore, createSessionStore} from './sessionStore';
@@ -23,6 +24,7 @@ export function createStores(storage: KeyValueStorage, locale: LocaleSettings) {
     account: createAccountStore(),
     preferences: createPreferenceStore(),
     notifications: createNotificationStore(),
+    pendingNotices: createPendingNoticeStore(),
   };
   const persistedEntries = Object.entries<StoreApi<object>>(persisted);
 
