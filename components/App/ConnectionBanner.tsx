@@ -1,4 +1,5 @@
 import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import {useIsFocused} from '@react-navigation/native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {useStore} from 'zustand';
 import {getFailureMessage} from '../../lib/Helpers/failureHelper';
@@ -16,6 +17,7 @@ export function ConnectionBanner({style}: Props) {
   const context = useAppContext();
   const status = useStore(context.stores.session, state => state.status);
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
 
   if (status === 'refused' || status === 'sign_up_limit_exceeded') {
     return (
@@ -25,6 +27,7 @@ export function ConnectionBanner({style}: Props) {
           status === 'refused' ? 'sign_in_refused' : status,
         )}
         actions={[{label: 'Try again', onPress: () => requestSignIn(context)}]}
+        isAnnounced={isFocused}
         style={style}
       />
     );
@@ -34,6 +37,7 @@ export function ConnectionBanner({style}: Props) {
       tone="warning"
       icon={faCloudArrowUp}
       message="You're offline. Taps are saved and sent later."
+      isAnnounced={isFocused}
       style={style}
     />
   ) : null;

@@ -10,7 +10,13 @@ import {
   useTheme,
 } from '../../styles';
 import type {TabParamList} from '../../types/navigation';
-import {AppText, Icon, ScalePressable, type IconDefinition} from '../Controls';
+import {
+  AppText,
+  getTabProps,
+  Icon,
+  ScalePressable,
+  type IconDefinition,
+} from '../Controls';
 
 type Props = BottomTabBarProps;
 
@@ -32,7 +38,7 @@ export function TabBar({state, navigation, insets}: Props) {
         return (
           <ScalePressable
             key={key}
-            role="tab"
+            {...getTabProps(index, state.routes.length)}
             aria-label={name}
             aria-selected={isSelected}
             pressedScale={0.92}

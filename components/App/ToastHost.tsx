@@ -1,16 +1,12 @@
 import {useEffect} from 'react';
-import {
-  AccessibilityInfo,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {SECOND_MS} from '../../lib/Domain/durations';
 import {dismissToast} from '../../lib/Services/overlayService';
 import type {Toast} from '../../lib/Stores/overlayStore';
 import {BUTTON_HEIGHT, SCREEN_MARGIN, SECTION_GAP} from '../../styles';
+import {announceMessage} from '../Controls';
 import {useAppContext} from '../Hooks/useAppContext';
 import {ToastView} from './ToastView';
 
@@ -33,7 +29,7 @@ export function ToastHost() {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(
       () => dismissToast(context),
       getDisplayDurationMs(toast),

@@ -7,6 +7,7 @@ import {AppText} from './AppText';
 import {Icon, type IconDefinition} from './Icon';
 import {Pill} from './Pill';
 import {ScalePressable} from './ScalePressable';
+import {useLiveAnnouncement} from './screenReader';
 
 interface Props {
   message: string;
@@ -14,6 +15,8 @@ interface Props {
   tone?: 'info' | 'warning' | 'danger';
   icon?: IconDefinition;
   actions?: {label: string; onPress(): void}[];
+  /** False on a screen that is mounted but not in front. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,9 +26,12 @@ export function Notice({
   tone = 'info',
   icon,
   actions = [],
+  isAnnounced = true,
   style,
 }: Props) {
   const {colours} = useTheme();
+  const spokenText = title ? `${title}. ${message}` : message;
+  useLiveAnnouncement(isAnnounced ? spokenText : null);
   const {color, backgroundColor, defaultIcon} = {
     info: {
       color: colours.primary,

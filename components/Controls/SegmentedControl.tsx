@@ -10,6 +10,7 @@ import {
 } from '../../styles';
 import {AppText} from './AppText';
 import {ScalePressable} from './ScalePressable';
+import {getTabProps} from './screenReader';
 
 interface Props<Value> {
   /** Names the group for screen readers. */
@@ -49,12 +50,12 @@ export function SegmentedControl<Value extends string>({
       role="tablist"
       aria-label={label}
       style={[styles.track, {backgroundColor: appearance.track}]}>
-      {options.map(option => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <ScalePressable
             key={option.value}
-            role="tab"
+            {...getTabProps(index, options.length)}
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}

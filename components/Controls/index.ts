@@ -43,6 +43,7 @@ export * from './RowPressable';
 export * from './ScalePressable';
 export * from './ScreenBody';
 export * from './ScreenFrame';
+export * from './screenReader';
 export * from './SearchField';
 export * from './Section';
 export * from './SectionHeader';

@@ -9,7 +9,13 @@ import {describeReachedEvent} from '../../../../lib/Helpers/countdownHelper';
 import {formatOccurrence} from '../../../../lib/Helpers/dateTimeHelper';
 import {GRADIENT_COLOURS} from '../../../../styles';
 import {COUNTER_ICONS} from '../../../../styles/counterIcons';
-import {AppText, Icon, Pill, ProgressRing} from '../../../Controls';
+import {
+  AppText,
+  Icon,
+  Pill,
+  ProgressRing,
+  useLiveAnnouncement,
+} from '../../../Controls';
 import {useLocale} from '../../../Hooks/storeHooks';
 
 interface Props {
@@ -23,6 +29,8 @@ interface Props {
 export function ReachedEvent({counter, status, nowMs, ringSize}: Props) {
   const locale = useLocale();
   const next = findOccurrenceAfter(counter, nowMs);
+  const title = status.phase === 'today' ? 'Today' : 'Event passed';
+  useLiveAnnouncement(title);
   return (
     <View style={styles.container}>
       <ProgressRing progress={1} size={ringSize}>
@@ -34,7 +42,7 @@ export function ReachedEvent({counter, status, nowMs, ringSize}: Props) {
       </ProgressRing>
       <View collapsable={false} aria-live="polite" style={styles.title}>
         <AppText role="heading" variant="title" tone="onGradient" isCentered>
-          {status.phase === 'today' ? 'Today' : 'Event passed'}
+          {title}
         </AppText>
       </View>
       <AppText tone="onGradient" isCentered>
