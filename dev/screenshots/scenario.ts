@@ -8,8 +8,13 @@ export interface ScenarioPhone extends BrowserPhone {
   capture(name: string): Promise<void>;
 }
 
+interface ScenarioPhoneOptions extends BrowserPhoneOptions {
+  /** Matches the console output of a failure that the scenario causes. */
+  expectedConsolePattern?: RegExp;
+}
+
 export type OpenPhone = (
-  options?: BrowserPhoneOptions,
+  options?: ScenarioPhoneOptions,
 ) => Promise<ScenarioPhone>;
 
 /** Arranges its own data, then drives a phone and captures one or more screens. */

@@ -89,12 +89,18 @@ export async function runScenario(
   const problems = new Set<string>();
   let lastPage: Page | undefined;
 
-  const openPhone: OpenPhone = async options => {
+  const openPhone: OpenPhone = async ({
+    expectedConsolePattern,
+    ...options
+  } = {}) => {
     const phone = await openBrowserPhone({
       fontScale: settings.fontScale,
       deviceScaleFactor: settings.deviceScaleFactor,
-      onConsoleMessage: message =>
-        problems.add(`console: ${message.slice(0, 600)}`),
+      onConsoleMessage: message => {
+        if (!expectedConsolePattern?.test(message)) {
+          problems.add(`console: ${message.slice(0, 600)}`);
+        }
+      },
       ...options,
     });
     lastPage = phone.page;

@@ -72,7 +72,7 @@ export function MemberTotalsSheet({
           ))}
         </Section>
       ) : (
-        <Card>
+        <Card isPadded>
           <TotalsPlaceholder state={state} />
         </Card>
       )}

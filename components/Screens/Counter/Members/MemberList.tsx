@@ -52,7 +52,7 @@ export function MemberList({counterId, isInviteRowHidden}: Props) {
             message="Members will show when you're back online."
           />
         ) : (
-          <LoadingState label="Loading members" />
+          <LoadingState label="Loading members…" />
         )}
       </Card>
     );
