@@ -2,6 +2,7 @@
 import {z} from 'zod';
 import type {CounterSettings} from './counter';
 import {counterSettingsSchema, settingsFields} from './counterSettings';
+import {crashReportSchema} from './crashReport';
 import {INVITE_ROLES, type InviteRole} from './documents';
 import {
   calendarDateSchema,
@@ -37,13 +38,7 @@ export const requestSchemas = {
   exportDeviceData: z.object({cursor: z.string().max(1000).nullish()}),
   deleteDeviceData: emptyRequest,
   getServerTime: emptyRequest,
-  reportCrash: z.object({
-    errorClass: z.string().regex(/^[\w$.]{1,100}$/),
-    /** `functionName@line:column` */
-    frames: z
-      .array(z.string().regex(/^[\w$.<>?]{0,100}@\d{1,9}:\d{1,9}$/))
-      .max(50),
-  }),
+  reportCrash: crashReportSchema,
 
   createCounter: counterRequest
     .extend({groupId: idSchema.nullish()})

@@ -1,8 +1,15 @@
-import type {CallableRequest} from './callables';
+import {z} from 'zod';
 
 const MAX_FRAMES = 50;
 const CLASS_PATTERN = /^[\w$.]{1,100}$/;
-const FRAME_PATTERN = /^\s+at ([\w$.<>?]{1,100}) \(.*:(\d{1,9}):(\d{1,9})\)$/;
+/** `functionName@line:column` */
+const FRAME_PATTERN = /^[\w$.<>?]{0,100}@\d{1,9}:\d{1,9}$/;
+const STACK_LINE_PATTERN = /^\s+at (\S+) \(.*:(\d+:\d+)\)$/;
+
+export const crashReportSchema = z.object({
+  errorClass: z.string().regex(CLASS_PATTERN),
+  frames: z.array(z.string().regex(FRAME_PATTERN)).max(MAX_FRAMES),
+});
 
 function listFrames({stack = '', message}: Error): string[] {
   // The stack starts with the message, whose lines can look like frames.
@@ -10,16 +17,17 @@ function listFrames({stack = '', message}: Error): string[] {
     .split('\n')
     .slice(message.split('\n').length)
     .flatMap(line => {
-      const match = FRAME_PATTERN.exec(line);
-      return match ? [`${match[1]}@${match[2]}:${match[3]}`] : [];
+      const match = STACK_LINE_PATTERN.exec(line);
+      return match ? [`${match[1]}@${match[2]}`] : [];
     })
+    .filter(frame => FRAME_PATTERN.test(frame))
     .slice(0, MAX_FRAMES);
 }
 
 /** Keeps the error's class and stack frames. Messages and file paths can hold personal data. */
 export function createCrashReport(
   error: unknown,
-): CallableRequest<'reportCrash'> {
+): z.infer<typeof crashReportSchema> {
   if (!(error instanceof Error)) {
     return {errorClass: typeof error, frames: []};
   }

@@ -33,6 +33,12 @@ test('drops message lines that look like frames', () => {
   expect(createCrashReport(error).frames).toEqual(['renderRow@1:48211']);
 });
 
+test('drops a frame whose function name is too long for reportCrash', () => {
+  const error = createError('', [`    at ${'f'.repeat(101)} (bundle:1:2)`]);
+
+  expect(createCrashReport(error).frames).toEqual([]);
+});
+
 test('reports only the type of a thrown value that is no Error', () => {
   expect(createCrashReport('Sam')).toEqual({errorClass: 'string', frames: []});
 });
