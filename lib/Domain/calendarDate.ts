@@ -1,5 +1,5 @@
 /** Arithmetic on calendar dates (`2027-06-12`), and their conversion to and from instants. */
-import {IANAZone} from 'luxon';
+import {FixedOffsetZone, IANAZone, type Zone} from 'luxon';
 import {DAY_MS, MINUTE_MS} from './durations';
 
 /** Zones added since 2016, which an older phone lacks, and an older zone with the same clock. */
@@ -17,11 +17,36 @@ const EQUIVALENT_ZONES: Record<string, string> = {
   'Pacific/Kanton': 'Pacific/Enderbury',
 };
 
-function getZone(timeZone: string): IANAZone {
+function findIanaZone(timeZone: string): IANAZone | undefined {
   const zone = IANAZone.create(timeZone);
-  return zone.isValid
-    ? zone
-    : IANAZone.create(EQUIVALENT_ZONES[timeZone] ?? timeZone);
+  if (zone.isValid) {
+    return zone;
+  }
+  const equivalent = IANAZone.create(EQUIVALENT_ZONES[timeZone] ?? timeZone);
+  return equivalent.isValid ? equivalent : undefined;
+}
+
+/** False for a zone that is newer than this runtime's database and has no equivalent. */
+export function isKnownZone(timeZone: string): boolean {
+  return findIanaZone(timeZone) !== undefined;
+}
+
+/** Returns the fixed-offset zone, such as `UTC+5:30`, in which `instantMs` is `localDateTime`. */
+export function getFixedOffsetZone(
+  localDateTime: string,
+  instantMs: number,
+): string {
+  const offsetMs = Date.parse(`${localDateTime}:00Z`) - instantMs;
+  return FixedOffsetZone.instance(Math.round(offsetMs / MINUTE_MS)).name;
+}
+
+/** An unknown zone reads as UTC, since another member's counter can name one. */
+function getZone(timeZone: string): Zone {
+  return (
+    findIanaZone(timeZone) ??
+    FixedOffsetZone.parseSpecifier(timeZone) ??
+    FixedOffsetZone.utcInstance
+  );
 }
 
 const MAX_CACHED_OFFSETS = 20_000;

@@ -3,6 +3,7 @@ import {utf8ToBytes} from '@noble/hashes/utils.js';
 import {getDatePart, getOffsetMinutes} from './calendarDate';
 import {
   findOccurrenceAfter,
+  getEventZone,
   getOccurrence,
   getOccurrenceTime,
   type Occurrence,
@@ -86,7 +87,7 @@ function buildObservance(onsetMs: number, from: number, to: number): string[] {
 }
 
 function buildTimeZone(schedule: Schedule, first: Occurrence): string[] {
-  const {timeZone} = schedule;
+  const timeZone = getEventZone(schedule);
   const startMs = Math.floor(first.at / DAY_MS) * DAY_MS - 2 * DAY_MS;
   const endMs =
     first.at + (schedule.recurrence ? COVERED_YEARS * 366 * DAY_MS : 0);
@@ -103,7 +104,7 @@ function buildTimeZone(schedule: Schedule, first: Occurrence): string[] {
   }
   return [
     'BEGIN:VTIMEZONE',
-    `TZID:${timeZone}`,
+    `TZID:${schedule.timeZone}`,
     ...observances,
     'END:VTIMEZONE',
   ];

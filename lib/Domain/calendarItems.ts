@@ -1,6 +1,11 @@
 /** The dated items of the Calendar tab. */
 import {addToDate, countDaysBetween, getStartOfDay} from './calendarDate';
-import {findOccurrenceAfter, getViewerDate, type Occurrence} from './countdown';
+import {
+  findOccurrenceAfter,
+  getEventZone,
+  getViewerDate,
+  type Occurrence,
+} from './countdown';
 import type {CountdownInfo, CounterInfo, DaysSinceInfo} from './counter';
 import {listMilestones, type Milestone} from './daysSince';
 
@@ -25,7 +30,7 @@ function listEvents(
   {firstDate, lastDate}: DateRange,
   viewerTimeZone: string,
 ): CalendarItem[] {
-  const dateZone = counter.isAllDay ? counter.timeZone : viewerTimeZone;
+  const dateZone = counter.isAllDay ? getEventZone(counter) : viewerTimeZone;
   const items: CalendarItem[] = [];
   let occurrence = findOccurrenceAfter(
     counter,

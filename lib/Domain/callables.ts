@@ -100,7 +100,8 @@ export interface WriteResult {
 
 export interface InvitePreview {
   counterId: string;
-  settings: CounterSettings;
+  /** Includes a countdown's `targetAt`, for a client that does not know its zone. */
+  settings: CounterSettings & {targetAt?: number};
   value: number;
   /** Start of a countdown's progress ring; the creation time for other types. */
   scheduledAt: number;

@@ -2,16 +2,26 @@ import {
   addToDate,
   countDaysBetween,
   getDatePart,
+  getFixedOffsetZone,
   getInstant,
   getLocalDate,
   getStartOfDay,
   getTimePart,
+  isKnownZone,
 } from './calendarDate';
 import type {CountdownSettings, Recurrence} from './counter';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from './durations';
 
-type Target = Pick<CountdownSettings, 'targetLocalDateTime' | 'timeZone'>;
-export type Schedule = Omit<CountdownSettings, 'type'>;
+interface Target extends Pick<
+  CountdownSettings,
+  'targetLocalDateTime' | 'timeZone'
+> {
+  /** The server's instant for `targetLocalDateTime`; absent until the event is saved. */
+  targetAt?: number;
+}
+
+export type Schedule = Target &
+  Pick<CountdownSettings, 'isAllDay' | 'recurrence'>;
 
 export interface RemainingTime {
   days: number;
@@ -43,6 +53,21 @@ const PERIODS = {
   yearly: {unit: 'years', meanDays: 365.2425},
 } as const;
 
+/**
+ * Returns the zone for an event's arithmetic. A phone that does not know
+ * `timeZone` uses the offset that `targetAt` implies, so it agrees with the other
+ * members until the zone's clocks change.
+ */
+export function getEventZone({
+  targetLocalDateTime,
+  timeZone,
+  targetAt,
+}: Target): string {
+  return targetAt === undefined || isKnownZone(timeZone)
+    ? timeZone
+    : getFixedOffsetZone(targetLocalDateTime, targetAt);
+}
+
 export function getTargetInstant(target: Target): number {
   return getInstant(target.targetLocalDateTime, target.timeZone);
 }
@@ -66,7 +91,7 @@ export function getOccurrence(
   index: number,
 ): Occurrence {
   const localDateTime = getOccurrenceTime(schedule, index);
-  const at = getInstant(localDateTime, schedule.timeZone);
+  const at = getInstant(localDateTime, getEventZone(schedule));
   return {index, localDateTime, at};
 }
 
@@ -134,7 +159,7 @@ export function getOccurrenceEnd(
     return occurrence.at;
   }
   const nextDate = addToDate(getDatePart(occurrence.localDateTime), {days: 1});
-  return getStartOfDay(nextDate, schedule.timeZone);
+  return getStartOfDay(nextDate, getEventZone(schedule));
 }
 
 /** Returns the instant at which an occurrence notifies and from which its reminders count. */
@@ -146,7 +171,10 @@ export function getNotificationInstant(
     return occurrence.at;
   }
   const date = getDatePart(occurrence.localDateTime);
-  return getInstant(`${date}T${MORNING_NOTIFICATION_TIME}`, schedule.timeZone);
+  return getInstant(
+    `${date}T${MORNING_NOTIFICATION_TIME}`,
+    getEventZone(schedule),
+  );
 }
 
 /** Returns the first occurrence whose notification instant is after `afterMs`. */

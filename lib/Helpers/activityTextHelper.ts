@@ -1,4 +1,9 @@
-import {getLocalDate} from '../Domain/calendarDate';
+import {
+  getDatePart,
+  getLocalDateTime,
+  getTimePart,
+  isKnownZone,
+} from '../Domain/calendarDate';
 import {getTargetInstant} from '../Domain/countdown';
 import type {CounterType} from '../Domain/counter';
 import type {
@@ -13,7 +18,9 @@ import type {LocaleSettings} from '../Platform/system';
 import {
   formatInstantTime,
   formatShortDate,
+  formatTime,
   formatTimeAgo,
+  formatZoneCity,
 } from './dateTimeHelper';
 import {formatNumber} from './numberHelper';
 import {capitalizeText} from './textHelper';
@@ -37,17 +44,18 @@ export function getActorName({displayName}: ActivityEntry): string {
   return displayName ?? 'Former member';
 }
 
+/** In the viewer's zone; as entered if it is all-day or the phone does not know its zone. */
 function formatEventTime(time: EventTime, {nowMs, locale}: EntryContext) {
-  const instantMs = getTargetInstant(time);
-  const timeZone = time.isAllDay ? time.timeZone : locale.timeZone;
-  const date = formatShortDate(
-    getLocalDate(instantMs, timeZone),
-    nowMs,
-    locale,
-  );
-  return time.isAllDay
-    ? date
-    : `${date}, ${formatInstantTime(instantMs, locale)}`;
+  const isConverted = !time.isAllDay && isKnownZone(time.timeZone);
+  const localDateTime = isConverted
+    ? getLocalDateTime(getTargetInstant(time), locale.timeZone)
+    : time.targetLocalDateTime;
+  const date = formatShortDate(getDatePart(localDateTime), nowMs, locale);
+  if (time.isAllDay) {
+    return date;
+  }
+  const text = `${date}, ${formatTime(getTimePart(localDateTime), locale)}`;
+  return isConverted ? text : `${text} in ${formatZoneCity(time.timeZone)}`;
 }
 
 function describeDetail(

@@ -7,7 +7,12 @@ import {
   getOffsetMinutes,
   getTimePart,
 } from '../Domain/calendarDate';
-import type {CountdownStatus, Occurrence, Schedule} from '../Domain/countdown';
+import {
+  getEventZone,
+  type CountdownStatus,
+  type Occurrence,
+  type Schedule,
+} from '../Domain/countdown';
 import type {Recurrence} from '../Domain/counter';
 import {MINUTE_MS} from '../Domain/durations';
 import type {LocaleSettings} from '../Platform/system';
@@ -53,17 +58,18 @@ export function describeRecurrence(
 
 /** `5:00 PM in Rome, where it happens`; null when the viewer's clock reads the same. */
 function describeEventZoneTime(
-  {timeZone, isAllDay}: Schedule,
+  schedule: Schedule,
   {at}: Occurrence,
   locale: LocaleSettings,
 ): string | null {
+  const timeZone = getEventZone(schedule);
   if (
     getOffsetMinutes(at, timeZone) === getOffsetMinutes(at, locale.timeZone)
   ) {
     return null;
   }
-  const city = formatZoneCity(timeZone);
-  if (isAllDay) {
+  const city = formatZoneCity(schedule.timeZone);
+  if (schedule.isAllDay) {
     return `Starts at midnight in ${city}`;
   }
   const eventTime = getLocalDateTime(at, timeZone);

@@ -1,6 +1,10 @@
 /** The text of notifications. It must stay true however late it is read, so it uses no relative dates. */
 import {getLocalDate} from '../Domain/calendarDate';
-import {countSleeps, findOccurrenceAfter} from '../Domain/countdown';
+import {
+  countSleeps,
+  findOccurrenceAfter,
+  getEventZone,
+} from '../Domain/countdown';
 import type {CounterInfo} from '../Domain/counter';
 import {getElapsedDays} from '../Domain/daysSince';
 import type {PushContent} from '../Domain/documents';
@@ -43,7 +47,7 @@ function formatEventTime(
 ): string {
   if (counter.type === 'countdown' && counter.isAllDay) {
     return formatDate(
-      getLocalDate(occurrenceAt, counter.timeZone),
+      getLocalDate(occurrenceAt, getEventZone(counter)),
       locale,
       'weekdayDayMonth',
     );

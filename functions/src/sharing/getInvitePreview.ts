@@ -19,7 +19,10 @@ export async function readInvitePreview(
   );
   return {
     counterId: counter.id,
-    settings: counterSettingsSchema.parse(counter),
+    settings: {
+      ...counterSettingsSchema.parse(counter),
+      ...(counter.type === 'countdown' && {targetAt: counter.targetAt}),
+    },
     value: counter.value,
     scheduledAt:
       counter.type === 'countdown' ? counter.scheduledAt : counter.createdAt,

@@ -3,6 +3,7 @@ import {faFire} from '@fortawesome/free-solid-svg-icons/faFire';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {addToDate, getLocalDate} from '../../../../lib/Domain/calendarDate';
+import {getEventZone} from '../../../../lib/Domain/countdown';
 import type {CountdownInfo} from '../../../../lib/Domain/counter';
 import {convertCountdown} from '../../../../lib/Services/countdownService';
 import {Card, ListRow} from '../../../Controls';
@@ -19,7 +20,7 @@ export function PassedEventActions({counter}: Props) {
   const context = useAppContext();
   const {DateTimePicker} = context.services;
   const navigation = useNavigation();
-  const today = getLocalDate(useNow(), counter.timeZone);
+  const today = getLocalDate(useNow(), getEventZone(counter));
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [isConverting, runConversion] = useBusyTask();
   return (

@@ -2,7 +2,10 @@ import {createBackgroundLayers} from '../../../../components/Controls/Background
 import {COUNTER_ICONS} from '../../../../styles/counterIcons';
 import type {BackgroundName} from '../../../../lib/Domain/appearance';
 import type {InvitePreview} from '../../../../lib/Domain/callables';
-import {getCountdownStatus} from '../../../../lib/Domain/countdown';
+import {
+  getCountdownStatus,
+  getEventZone,
+} from '../../../../lib/Domain/countdown';
 import type {
   CountdownSettings,
   CounterAppearance,
@@ -66,7 +69,7 @@ function updateCountdown(
 ): boolean {
   const status = getCountdownStatus(settings, nowMs);
   const {at} = status.occurrence;
-  const eventTime = formatInstantTime(at, locale, settings.timeZone);
+  const eventTime = formatInstantTime(at, locale, getEventZone(settings));
   const hasOtherTime =
     !settings.isAllDay && eventTime !== formatInstantTime(at, locale);
   setText(
