@@ -230,6 +230,20 @@ describe('convertCountdown', () => {
     expect(await server.readCollection('streaks')).toMatchObject([{best: 0}]);
   });
 
+  test('deletes the reminders before the event and keeps the daily ones', async () => {
+    const counterId = await createCountdown(owner, WEDDING);
+    for (const kind of ['before_event', 'daily']) {
+      await server.firestore.collection('reminders').add({counterId, kind});
+    }
+    server.nowMs = Date.parse('2027-06-20T00:00Z');
+
+    await sendConversion(counterId);
+
+    expect(await server.readCollection('reminders')).toEqual([
+      {counterId, kind: 'daily'},
+    ]);
+  });
+
   test('refuses an upcoming event', async () => {
     const counterId = await createCountdown(owner, WEDDING);
 

@@ -6,7 +6,9 @@ import type {
   DaysSinceCounter,
 } from '../../../lib/Domain/counter';
 import {DEFAULT_MILESTONES} from '../../../lib/Domain/daysSince';
+import {deleteMatches} from '../core/bulkWrites';
 import type {CallerContext} from '../core/caller';
+import {getCollections} from '../core/collections';
 import {createFieldError} from '../core/errors';
 import {requireType, runMemberTransaction} from './memberAccess';
 import {createEmptyStreak, writeStreak} from './streakDocument';
@@ -39,11 +41,11 @@ function buildDaysSinceCounter(
 }
 
 /** A repeated request finds a days-since counter and changes nothing. */
-export function convertCountdown(
+export async function convertCountdown(
   context: CallerContext,
   {counterId, timeZone}: ParsedRequest<'convertCountdown'>,
 ): Promise<void> {
-  return runMemberTransaction(
+  await runMemberTransaction(
     context,
     {counterId, minimumRole: 'owner'},
     async (draft, {actor}) => {
@@ -64,4 +66,11 @@ export function convertCountdown(
       draft.saveChanges();
     },
   );
+  // A days-since counter has no event, and its editor cannot remove these reminders.
+  const {reminders} = getCollections(context.firestore);
+  await deleteMatches([
+    reminders
+      .where('counterId', '==', counterId)
+      .where('kind', '==', 'before_event'),
+  ]);
 }
