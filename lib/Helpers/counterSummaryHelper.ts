@@ -9,7 +9,7 @@ import type {
 import {getElapsedDays, getNextMilestone} from '../Domain/daysSince';
 import {getTargetProgress} from '../Domain/upDown';
 import type {LocaleSettings} from '../Platform/system';
-import {formatOccurrence, formatShortDate} from './dateTimeHelper';
+import {formatShortDate, formatStatusDate} from './dateTimeHelper';
 import {describeDurationParts, listDurationParts} from './durationHelper';
 import {formatCount, formatNumber, pluralizeNoun} from './numberHelper';
 
@@ -61,7 +61,7 @@ function summarizeCountdown(
   locale: LocaleSettings,
 ): CounterSummary {
   const status = getCountdownStatus(settings, nowMs);
-  const caption = formatOccurrence(settings, status.occurrence, nowMs, locale);
+  const caption = formatStatusDate(settings, status, nowMs, locale);
   if (status.phase !== 'upcoming') {
     const text = status.phase === 'today' ? 'Today' : 'Event passed';
     return {

@@ -7,7 +7,9 @@ import {
   getTimePart,
 } from '../Domain/calendarDate';
 import {
+  findOccurrenceAfter,
   getViewerDate,
+  type CountdownStatus,
   type Occurrence,
   type Schedule,
 } from '../Domain/countdown';
@@ -150,6 +152,19 @@ export function formatOccurrence(
   }
   const date = getViewerDate(schedule, occurrence, locale.timeZone);
   return formatRelativeDate(date, nowMs, locale);
+}
+
+/** The date of `occurrence`, or `Next: Sat 19 Jun, 3:00 pm` once it has passed and the event repeats. */
+export function formatStatusDate(
+  schedule: Schedule,
+  {phase, occurrence}: CountdownStatus,
+  nowMs: number,
+  locale: LocaleSettings,
+): string {
+  const next = phase === 'passed' && findOccurrenceAfter(schedule, nowMs);
+  return next
+    ? `Next: ${formatOccurrence(schedule, next, nowMs, locale)}`
+    : formatOccurrence(schedule, occurrence, nowMs, locale);
 }
 
 /** `just now`, `5 min ago`, `2 h ago`, `yesterday`, `3 days ago`, then `16 Oct`. */

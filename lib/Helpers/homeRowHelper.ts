@@ -5,8 +5,8 @@ import {hasReachedTarget} from '../Domain/upDown';
 import type {LocaleSettings} from '../Platform/system';
 import type {CounterView} from '../Stores/counterStore';
 import {
-  formatOccurrence,
   formatShortDate,
+  formatStatusDate,
   formatTimeAgo,
 } from './dateTimeHelper';
 import {formatCount, formatNumber} from './numberHelper';
@@ -43,7 +43,7 @@ function describeCountdown(
   locale: LocaleSettings,
 ): RowContent {
   const status = getCountdownStatus(counter, nowMs);
-  const subtitle = formatOccurrence(counter, status.occurrence, nowMs, locale);
+  const subtitle = formatStatusDate(counter, status, nowMs, locale);
   switch (status.phase) {
     case 'upcoming':
       return {figure: getRemainingFigure(status.remaining, locale), subtitle};

@@ -45,6 +45,15 @@ test.each([
   },
 );
 
+test('captions a passed repeat with its next date', () => {
+  expect(
+    summarizeAt({...countdown, recurrence: 'weekly'}, '2027-01-21T12:00Z'),
+  ).toMatchObject({
+    description: 'Event passed',
+    caption: 'Next: Thu, Jan 28, 00:00',
+  });
+});
+
 test('measures a streak against its next milestone', () => {
   const streak: SummarySettings = {
     ...appearance,
