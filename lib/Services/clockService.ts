@@ -24,6 +24,10 @@ async function measureClockOffset(
       return;
     }
     const {offsetMs, roundTripMs} = sample;
+    if (roundTripMs < 0) {
+      // The phone's clock was set back during the request, so offsetMs is wrong.
+      continue;
+    }
     const errorMs = Math.max(roundTripMs, ACCURATE_ROUND_TRIP_MS) / 2;
     if (Math.abs(offsetMs - preferences.getState().clockOffsetMs) > errorMs) {
       preferences.setState({clockOffsetMs: offsetMs});
