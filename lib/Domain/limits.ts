@@ -32,4 +32,6 @@ export const MAX_API_KEYS = 20;
 export const API_REQUESTS_PER_MINUTE = 60;
 
 export const INVITE_LIFETIME_DAYS = 30;
+/** A link is reused until this many days remain, so a counter has at most two live links per role. */
+export const INVITE_RENEWAL_DAYS = 7;
 export const DELETED_COUNTER_RETENTION_DAYS = 30;

@@ -48,6 +48,23 @@ describe('invites', () => {
     expect((await createEditorInvite()).token).not.toBe(shared.editorToken);
   });
 
+  test('daily createInvite requests leave at most two live links for a role', async () => {
+    const liveCounts = new Set<number>();
+
+    for (let day = 0; day < 2 * INVITE_LIFETIME_DAYS; day++) {
+      server.nowMs += DAY_MS;
+      await createEditorInvite();
+      const invites = await server.readCollection<Invite>('invites');
+      liveCounts.add(
+        invites.filter(
+          ({role, expiresAt}) => role === 'editor' && expiresAt > server.nowMs,
+        ).length,
+      );
+    }
+
+    expect(liveCounts).toEqual(new Set([1, 2]));
+  });
+
   test('simultaneous createInvite requests agree on one link', async () => {
     await shared.owner.callFunction('revokeInvite', {
       token: shared.editorToken,

@@ -4,14 +4,14 @@ import type {
 } from '../../../lib/Domain/callables';
 import {DAY_MS} from '../../../lib/Domain/durations';
 import {createInviteToken} from '../../../lib/Domain/inviteLink';
-import {INVITE_LIFETIME_DAYS} from '../../../lib/Domain/limits';
+import {
+  INVITE_LIFETIME_DAYS,
+  INVITE_RENEWAL_DAYS,
+} from '../../../lib/Domain/limits';
 import type {CallerContext} from '../core/caller';
 import {getCollections} from '../core/collections';
 import {runMemberTransaction} from '../counters/memberAccess';
 import {listLiveInvites} from './inviteDocuments';
-
-/** Reusing longer-lived links bounds the live invites at two per counter and role. */
-const MIN_REUSED_LIFETIME_MS = 7 * DAY_MS;
 
 export function createInvite(
   context: CallerContext,
@@ -22,7 +22,8 @@ export function createInvite(
     {counterId, minimumRole: 'owner'},
     async (draft, {device}) => {
       let invite = (await listLiveInvites(draft, role)).find(
-        ({expiresAt}) => expiresAt - draft.nowMs >= MIN_REUSED_LIFETIME_MS,
+        ({expiresAt}) =>
+          expiresAt - draft.nowMs >= INVITE_RENEWAL_DAYS * DAY_MS,
       );
       if (!invite) {
         invite = {
