@@ -1,5 +1,6 @@
 import type {DaysSinceCounter, Streak} from '../../lib/Domain/counter';
 import {DAY_MS} from '../../lib/Domain/durations';
+import {MAX_MILESTONES} from '../../lib/Domain/limits';
 import {readCounter, readDocument} from '../support/admin';
 import {
   addMember,
@@ -11,6 +12,7 @@ import {
   renderCounter,
   renderDaysSinceCounter,
   typeText,
+  undoSentOperation,
 } from '../support/counterScreen';
 import type {RenderedPhone} from '../support/renderApp';
 import {createTestDevice} from '../support/testDevice';
@@ -82,9 +84,8 @@ test('a backdated reset starts the new streak on the picked day', async () => {
 test('Undo restores the streak', async () => {
   const {phone, counterId} = await renderDaysSinceCounter();
   await resetStreak(phone);
-  await waitForStoredBest(counterId, 12);
 
-  await pressControl(phone, 'Undo');
+  await undoSentOperation(phone, counterId, 'resetCounter');
 
   await waitForStoredBest(counterId, 0);
   expect(
@@ -155,8 +156,8 @@ test('a viewer can neither reset nor edit milestones', async () => {
 });
 
 describe('editing milestones', () => {
-  async function openEditor() {
-    const rendered = await renderDaysSinceCounter({milestones: [7, 100]});
+  async function openEditor(milestones = [7, 100]) {
+    const rendered = await renderDaysSinceCounter({milestones});
     await pressControl(rendered.phone, 'Edit milestones');
     return rendered;
   }
@@ -192,6 +193,19 @@ describe('editing milestones', () => {
 
     expect(
       await phone.screen.findByText("That's already a milestone"),
+    ).toBeOnTheScreen();
+  });
+
+  test('refuses one beyond MAX_MILESTONES', async () => {
+    const {phone} = await openEditor(
+      Array.from({length: MAX_MILESTONES}, (_, index) => 100 + index),
+    );
+
+    await typeText(phone, 'New milestone in days', '50');
+    await pressControl(phone, 'Add milestone');
+
+    expect(
+      await phone.screen.findByText('You have 20 milestones. Remove one first'),
     ).toBeOnTheScreen();
   });
 

@@ -4,6 +4,7 @@ import {
   pressControl,
   renderUpDownCounter,
   typeText,
+  undoSentOperation,
   waitForDisplayedValue,
   waitForServerValue,
 } from '../support/counterScreen';
@@ -42,9 +43,8 @@ test('Undo restores the value from before Set value', async () => {
   const {phone, counterId} = await renderUpDownCounter({startValue: 7});
   await typeNewValue(phone, '50');
   await pressControl(phone, 'Set');
-  await waitForServerValue(counterId, 50);
 
-  await pressControl(phone, 'Undo');
+  await undoSentOperation(phone, counterId, 'setCounter');
 
   await waitForServerValue(counterId, 7);
 });
@@ -87,7 +87,6 @@ describe('Reset', () => {
     await applyDeltas(owner, counterId, [20]);
     await waitForDisplayedValue(phone, '25');
     await pressControl(phone, 'Reset');
-    await waitForServerValue(counterId, 5);
     return {phone, counterId};
   }
 
@@ -101,7 +100,7 @@ describe('Reset', () => {
   test('offers Undo', async () => {
     const {phone, counterId} = await resetCounter();
 
-    await pressControl(phone, 'Undo');
+    await undoSentOperation(phone, counterId, 'resetCounter');
 
     await waitForServerValue(counterId, 25);
   });

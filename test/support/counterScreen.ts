@@ -1,7 +1,8 @@
 /** Drives the Counter screen of a rendered phone. */
 import {fireEvent, screen as lastScreen} from '@testing-library/react-native';
 import type {Role} from 'react-native';
-import {readCounter} from './admin';
+import type {CallableName} from '../../lib/Domain/callables';
+import {readActivity, readCounter} from './admin';
 import {createDaysSinceCounter, createUpDownCounter} from './counterBuilders';
 import {renderApp, type RenderedPhone} from './renderApp';
 import {createTestDevice, type TestDevice} from './testDevice';
@@ -90,5 +91,21 @@ export async function waitForServerValue(
 ): Promise<void> {
   await waitUntil(async () =>
     expect((await readCounter(counterId)).value).toBe(expectedValue),
+  );
+}
+
+/**
+ * Presses Undo as soon as the phone has called `name`, since the toast expires
+ * during a slow response. Resolves once the server has logged the undo.
+ */
+export async function undoSentOperation(
+  phone: RenderedPhone,
+  counterId: string,
+  name: CallableName,
+): Promise<void> {
+  await waitUntil(() => phone.network.countCalls(name) > 0);
+  await pressControl(phone, 'Undo');
+  await waitUntil(async () =>
+    (await readActivity(counterId)).some(({action}) => action === 'undo'),
   );
 }

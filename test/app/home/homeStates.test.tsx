@@ -45,7 +45,7 @@ describe('connection states', () => {
   test('shows the banner only while offline', async () => {
     const phone = await renderApp({device: await createTestDevice()});
     await phone.screen.findByText('No counters yet');
-    expect(phone.screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
+    await waitUntil(() => phone.screen.queryByText(OFFLINE_MESSAGE) === null);
 
     phone.goOffline();
     await phone.screen.findByText(OFFLINE_MESSAGE);

@@ -1,4 +1,3 @@
-import {fireEvent} from '@testing-library/react-native';
 import {allowConsoleMessage} from '../../support/consoleGuard';
 import {createUpDownCounter} from '../../support/counterBuilders';
 import {renderApp} from '../../support/renderApp';
@@ -17,7 +16,7 @@ async function renderCrashedApp() {
   jest.spyOn(phone.qrScanner, 'getCameraStatus').mockImplementation(() => {
     throw renderError;
   });
-  fireEvent.press(phone.screen.getByRole('tab', {name: 'Join'}));
+  await pressControl(phone, 'Join', 'tab');
   await phone.screen.findByText('Something went wrong');
   return phone;
 }
