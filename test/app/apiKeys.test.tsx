@@ -1,4 +1,3 @@
-import {fireEvent} from '@testing-library/react-native';
 import {API_KEY_PLACEHOLDER} from '../../lib/Helpers/curlHelper';
 import {createApiClient, createRequestSender} from '../support/apiClient';
 import {addMember, createUpDownCounter} from '../support/counterBuilders';
@@ -7,6 +6,7 @@ import {renderApp, type RenderedPhone} from '../support/renderApp';
 import {runCurlCommand} from '../support/shellCommand';
 import {createTestDevice, setPro, type TestDevice} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
+import {getStoredText} from './identity/identitySteps';
 
 let device: TestDevice;
 let phone: RenderedPhone;
@@ -39,7 +39,7 @@ async function openApiSheet() {
   phone = await renderApp({device});
   await pressControl(phone, /^Push-ups/);
   await pressControl(phone, 'More');
-  fireEvent.press(await phone.screen.findByText('API details'));
+  await pressControl(phone, 'API details');
 }
 
 test('acceptance check 11: a POSTed delta updates the app, with source "api"', async () => {
@@ -71,6 +71,15 @@ describe('the API keys screen', () => {
       phone.screen.getByText(new RegExp(`^${apiKey.slice(0, 8)}…`)),
     ).toBeOnTheScreen();
     await waitUntil(() => phone.screen.queryByText(apiKey) === null);
+  });
+
+  test("keeps a new key out of the phone's storage", async () => {
+    await openApiKeys();
+
+    const apiKey = await createAndCopyKey();
+
+    await phone.screen.findByText('Door sensor');
+    expect(getStoredText(phone)).not.toContain(apiKey);
   });
 
   test('asks before closing a key that was not copied', async () => {

@@ -1,7 +1,11 @@
 import type {Invite} from '../../lib/Domain/documents';
 import {parseInviteLink} from '../../lib/Domain/inviteLink';
 import {readDocument} from '../support/admin';
-import {addMember, createUpDownCounter} from '../support/counterBuilders';
+import {
+  addMember,
+  createCountdown,
+  createUpDownCounter,
+} from '../support/counterBuilders';
 import type {RenderedPhone} from '../support/renderApp';
 import {pressControl, renderCounter} from '../support/counterScreen';
 import {createTestDevice} from '../support/testDevice';
@@ -55,6 +59,19 @@ test('offers a viewer link and says what viewers can do', async () => {
   });
 });
 
+test("says that a countdown's editors cannot move it", async () => {
+  const owner = await createTestDevice();
+  const phone = await renderCounter(owner, await createCountdown(owner));
+
+  await pressControl(phone, 'Share');
+
+  expect(
+    await phone.screen.findByText(
+      'Editors can follow this countdown, but not move it.',
+    ),
+  ).toBeVisible();
+});
+
 test('reuses the live link when reopened', async () => {
   const {phone} = await renderShareScreen();
   const firstLink = await copyLink(phone);
@@ -86,6 +103,14 @@ test('offers the link when the share sheet fails', async () => {
       "Couldn't share the invite. Copy the link instead.",
     ),
   ).toBeOnTheScreen();
+});
+
+test("leaves the recipient's address to the mail composer", async () => {
+  const {phone} = await renderShareScreen();
+
+  await pressControl(phone, 'E-mail');
+
+  expect(phone.links.openedUrls).toEqual([expect.stringMatching(/^mailto:\?/)]);
 });
 
 test('keeps a counter name as text in the mail composer', async () => {

@@ -121,6 +121,14 @@ test('plans one notification for a milestone on an anniversary', () => {
   expect(times.slice(0, 2)).toEqual(['2027-06-01T09:00', '2028-06-01T09:00']);
 });
 
+test('gives the milestone of a new streak an ID of its own, so that it notifies again', () => {
+  const [first, second] = ['2027-01-08', '2027-01-10'].map(
+    startAt => createPlan({counters: [createStreak(startAt, [7])]})[0]!,
+  );
+
+  expect(second!.id).not.toBe(first!.id);
+});
+
 test('gives a distant event a trigger ahead of nearer daily reminders', () => {
   const plan = createPlan({
     counters: [createCountdown()],

@@ -127,6 +127,16 @@ describe('replaceRecoveryCode', () => {
     expect(await getOutcome(sendReplacement())).toBe('session_revoked');
   });
 
+  test("revokes the refresh tokens, which ends the other phones' reads", async () => {
+    const revokeRefreshTokens = jest.spyOn(adminAuth, 'revokeRefreshTokens');
+
+    await device.callFunction('replaceRecoveryCode', {
+      secretHash: hashSecret(createRecoveryCode()),
+    });
+
+    expect(revokeRefreshTokens).toHaveBeenCalledWith(device.deviceId);
+  });
+
   test('revokes the API keys', async () => {
     await server.firestore
       .doc('apiKeys/key')

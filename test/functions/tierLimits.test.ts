@@ -1,5 +1,9 @@
 import {FREE_COUNTER_LIMIT} from '../../lib/Domain/limits';
-import {addMember, createUpDownCounter} from '../support/counterBuilders';
+import {
+  addMember,
+  applyDeltas,
+  createUpDownCounter,
+} from '../support/counterBuilders';
 import {HostedServer, type HostedDevice} from '../support/hostedServer';
 import {countOutcomes, getOutcome} from '../support/outcomes';
 
@@ -76,12 +80,54 @@ test('deleting a counter frees its slot', async () => {
   expect(await getOutcome(createUpDownCounter(owner))).toBe('ok');
 });
 
-test('joining a counter takes no slot', async () => {
+test('a device with no free slot can join a counter', async () => {
   const counterId = await createUpDownCounter(owner);
   const member = await server.createDevice();
   await fillCounterSlots(member);
 
   expect(await getOutcome(addMember(owner, counterId, member))).toBe('ok');
+});
+
+test('a joined counter takes no slot', async () => {
+  const member = await server.createDevice();
+  await addMember(owner, await createUpDownCounter(owner), member);
+
+  const requests = Array.from({length: FREE_COUNTER_LIMIT}, () =>
+    createUpDownCounter(member),
+  );
+
+  expect(await countOutcomes(requests)).toEqual({ok: FREE_COUNTER_LIMIT});
+});
+
+test("a Pro device cannot join a free owner's full counter", async () => {
+  const counterId = await createUpDownCounter(owner);
+  await joinSimultaneously(counterId, 2);
+  const newcomer = await server.createDevice({isPro: true});
+
+  expect(await getOutcome(addMember(owner, counterId, newcomer))).toBe(
+    'member_limit_exceeded',
+  );
+});
+
+describe('losing Pro beyond the counter limit', () => {
+  let counterId: string;
+
+  beforeEach(async () => {
+    await fillCounterSlots(owner);
+    await setPro(owner, true);
+    counterId = await createUpDownCounter(owner);
+    await setPro(owner, false);
+  });
+
+  test('keeps the existing counters working', async () => {
+    expect(await applyDeltas(owner, counterId, [1])).toMatchObject({value: 1});
+  });
+
+  test('refuses a new counter', async () => {
+    expect(await getOutcome(createUpDownCounter(owner))).toBe(
+      'counter_limit_exceeded',
+    );
+  });
 });
 
 test('losing Pro keeps the members and refuses new ones', async () => {

@@ -1,5 +1,6 @@
 import {parse} from 'csv-parse/sync';
 import {getHistoryStart} from '../../lib/Domain/historyWindow';
+import {MAX_VALUE} from '../../lib/Domain/limits';
 import {
   EXPORT_PAGE_SIZE,
   exportActivity,
@@ -61,6 +62,20 @@ async function loadAllPages(feed: ActivityFeed) {
     await feed.loadNextPage();
   }
 }
+
+test('leaves out a change that the clamp reduced to nothing', async () => {
+  const {feed, owner, counterId} = await startFeed(0);
+
+  await applyDeltas(owner, counterId, [MAX_VALUE, 1, -1]);
+
+  await waitUntil(() =>
+    expect(feed.store.getState().entries?.map(({delta}) => delta)).toEqual([
+      -1,
+      MAX_VALUE,
+      0,
+    ]),
+  );
+});
 
 test('holds one page until more is requested, however many entries arrive', async () => {
   const {feed, owner, counterId} = await startFeed(100);

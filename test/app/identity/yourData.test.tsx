@@ -7,7 +7,11 @@ import {
   createUpDownCounter,
 } from '../../support/counterBuilders';
 import {renderApp, type RenderedPhone} from '../../support/renderApp';
-import {pressControl, typeText} from '../../support/counterScreen';
+import {
+  pressControl,
+  renderCounter,
+  typeText,
+} from '../../support/counterScreen';
 import {
   createUniqueName,
   readDevicesNamed,
@@ -143,6 +147,22 @@ describe('Delete my data', () => {
     expect(await ownerPhone.screen.findByText('Start counting')).toBeVisible();
     expect(
       await memberPhone.screen.findByText('No counters yet'),
+    ).toBeVisible();
+  });
+
+  test('shows "Counter removed" on the open screen of a member', async () => {
+    const [owner, member] = await Promise.all([
+      createTestDevice(),
+      createTestDevice(),
+    ]);
+    const counterId = await createCountdown(owner);
+    await addMember(owner, counterId, member);
+    const {screen} = await renderCounter(member, counterId);
+
+    await owner.callFunction('deleteDeviceData', {});
+
+    expect(
+      await screen.findByRole('heading', {name: 'Counter removed'}),
     ).toBeVisible();
   });
 
