@@ -1,3 +1,4 @@
+import type {Recurrence} from '../../lib/Domain/counter';
 import {
   applyDeltas,
   createCountdown,
@@ -86,6 +87,11 @@ describe('an event on 31 January at 15:00', () => {
     );
   }
 
+  function changeRecurrence(recurrence: Recurrence) {
+    const {owner, counterId} = scenario;
+    return owner.callFunction('updateCounter', {counterId, recurrence});
+  }
+
   test('notifies all members once, when it starts', async () => {
     await arrangeEvent();
 
@@ -123,6 +129,26 @@ describe('an event on 31 January at 15:00', () => {
     ]);
     expect(await scenario.runJob('2027-01-31T15:00Z')).toEqual([]);
     expect(await scenario.runJob('2027-02-02T15:00Z')).toEqual(REACHED);
+  });
+
+  test('announces a new repeat that changes the next date', async () => {
+    await arrangeEvent({recurrence: 'weekly'});
+    await scenario.runJob('2027-01-31T15:00Z');
+
+    await changeRecurrence('monthly');
+
+    expect(await scenario.runJob()).toEqual([
+      'Eli date_moved',
+      'Vic date_moved',
+    ]);
+  });
+
+  test('announces no new repeat that keeps the next date', async () => {
+    await arrangeEvent();
+
+    await changeRecurrence('monthly');
+
+    expect(await scenario.runJob()).toEqual([]);
   });
 
   test('notifies nobody once deleted', async () => {

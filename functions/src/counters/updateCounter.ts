@@ -1,6 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {ParsedRequest} from '../../../lib/Domain/callables';
-import {getTargetInstant} from '../../../lib/Domain/countdown';
+import {
+  findOccurrenceAfter,
+  getTargetInstant,
+} from '../../../lib/Domain/countdown';
 import type {
   CountdownSettings,
   CounterSettings,
@@ -49,6 +52,12 @@ function applyScheduleChange(
   const oldTime = getEventTime(previous);
   const newTime = getEventTime(counter);
   if (isDeepStrictEqual(oldTime, newTime)) {
+    // A change of recurrence alone can move the next occurrence.
+    const oldNext = findOccurrenceAfter(previous, draft.nowMs);
+    const newNext = findOccurrenceAfter(counter, draft.nowMs);
+    if (oldNext?.at !== newNext?.at) {
+      draft.queueNotice({kind: 'date_moved'}, actor.deviceId);
+    }
     return {};
   }
   counter.targetAt = getTargetInstant(counter);
