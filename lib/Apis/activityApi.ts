@@ -2,7 +2,6 @@ import {
   collection,
   documentId,
   getAggregateFromServer,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
@@ -15,7 +14,7 @@ import type {ActivityCursor} from '../Domain/activityOrder';
 import type {TimeRange} from '../Domain/chartBuckets';
 import type {ActivityEntry} from '../Domain/documents';
 import type {Unsubscribe} from '../Platform/system';
-import {subscribeToQuery, type Database} from './liveData';
+import {fetchQuery, subscribeToQuery, type Database} from './liveData';
 
 export interface ActivityPageRequest {
   counterId: string;
@@ -57,12 +56,11 @@ export function subscribeToActivityPage(
   );
 }
 
-export async function fetchActivityPage(
+export function fetchActivityPage(
   database: Database,
   request: ActivityPageRequest,
 ): Promise<ActivityEntry[]> {
-  const snapshot = await getDocsFromServer(createPageQuery(database, request));
-  return snapshot.docs.map(document => document.data() as ActivityEntry);
+  return fetchQuery(database.firestore, createPageQuery(database, request));
 }
 
 /** Sums `delta` on the server, without downloading any entry. */

@@ -1,7 +1,8 @@
-/** Firestore listeners that report server-confirmed data and resubscribe after an error. */
+/** Firestore listeners and reads that report server-confirmed data and outlast a lost connection. */
 import {
   disableNetwork,
   enableNetwork,
+  getDocsFromServer,
   onSnapshot,
   type DocumentReference,
   type Firestore,
@@ -128,13 +129,33 @@ export function subscribeToDocument<Data>(
   );
 }
 
+const resetCounts = new WeakMap<Firestore, number>();
+
 /** Closing the connection first resets the SDK's reconnect backoff, which reaches a minute. */
 export async function resetConnection(
   {firestore}: Database,
   isConnected: boolean,
 ): Promise<void> {
+  resetCounts.set(firestore, (resetCounts.get(firestore) ?? 0) + 1);
   await Promise.all([
     disableNetwork(firestore),
     isConnected && enableNetwork(firestore),
   ]);
+}
+
+/** Reads `query` from the server, and again if `resetConnection` aborts the read. */
+export async function fetchQuery<Data>(
+  firestore: Firestore,
+  query: Query,
+): Promise<Data[]> {
+  const resetCount = resetCounts.get(firestore);
+  try {
+    const snapshot = await getDocsFromServer(query);
+    return snapshot.docs.map(document => document.data() as Data);
+  } catch (error) {
+    if (resetCounts.get(firestore) === resetCount) {
+      throw error;
+    }
+    return fetchQuery(firestore, query);
+  }
 }

@@ -1,14 +1,8 @@
-import {
-  collection,
-  getDocsFromServer,
-  orderBy,
-  query,
-  where,
-} from 'firebase/firestore';
+import {collection, orderBy, query, where} from 'firebase/firestore';
 import type {PushMessage} from '../Domain/documents';
 import type {PushMessageSource} from '../Platform/pushService';
 import type {FirebaseClients} from './firebaseClients';
-import {subscribeToQuery} from './liveData';
+import {fetchQuery, subscribeToQuery} from './liveData';
 
 /** Reads the signed-in device's `pushMessages`. A message can be reported more than once. */
 export function createPushMessageSource({
@@ -33,9 +27,6 @@ export function createPushMessageSource({
         messages => messages.forEach(message => listener(message)),
       ),
 
-    async fetchMessages(cursorMs) {
-      const snapshot = await getDocsFromServer(buildQuery(cursorMs));
-      return snapshot.docs.map(document => document.data() as PushMessage);
-    },
+    fetchMessages: cursorMs => fetchQuery(firestore, buildQuery(cursorMs)),
   };
 }

@@ -11,13 +11,14 @@ import {
   MAX_LIVE_GROWTH,
   type ActivityFeed,
 } from '../../lib/Services/activityFeedService';
+import {waitForState} from '../../lib/Services/subscriptions';
 import {getPastNoon, insertEntries} from '../support/activityBuilders';
 import {readActivity} from '../support/admin';
 import {addTestCleanup} from '../support/cleanup';
 import {applyDeltas, createUpDownCounter} from '../support/counterBuilders';
 import {startHeadlessPhone} from '../support/headlessPhone';
 import {createTestDevice} from '../support/testDevice';
-import {waitUntil} from '../support/waitUntil';
+import {WAIT_TIMEOUT_MS, waitUntil} from '../support/waitUntil';
 
 /** The older entries share `at` and `version`, so only their IDs order them. */
 async function startPhone(olderEntryCount: number) {
@@ -151,4 +152,19 @@ test('exports a log longer than EXPORT_PAGE_SIZE in full', async () => {
   expect(parse(content, {bom: true, columns: true})).toHaveLength(
     EXPORT_PAGE_SIZE + 6,
   );
+});
+
+test('finishes an export during which the app returns to the foreground', async () => {
+  const {phone, counterId} = await startPhone(5);
+  const {overlays} = phone.context.stores;
+  const exportPromise = exportActivity(phone.context, {
+    id: counterId,
+    name: 'Log',
+  });
+  await waitForState(overlays, ({toast}) => toast !== null, WAIT_TIMEOUT_MS);
+
+  phone.lifecycle.resumeApp();
+  await exportPromise;
+
+  expect(phone.shareSheet.sharedFiles).toHaveLength(1);
 });
