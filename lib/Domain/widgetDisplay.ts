@@ -94,6 +94,7 @@ function getStreakDisplay(
 
 function getCountdownDisplay(
   {waitStartsAt, at, endsAt, replacedAt, caption}: WidgetOccurrence,
+  nextOccurrence: WidgetOccurrence | undefined,
   {nowMs, clockOffsetMs, formatNumber}: DisplayEnvironment,
 ): WidgetDisplay {
   const serverNowMs = nowMs + clockOffsetMs;
@@ -101,8 +102,14 @@ function getCountdownDisplay(
   if (remainingMs <= 0) {
     const isToday = serverNowMs < endsAt;
     const phaseEndsAt = isToday ? endsAt : replacedAt;
+    const passedCaption = nextOccurrence
+      ? `Next: ${nextOccurrence.caption}`
+      : caption;
     return {
-      ...createTextDisplay(isToday ? 'Today' : 'Event passed', caption),
+      ...createTextDisplay(
+        isToday ? 'Today' : 'Event passed',
+        isToday ? caption : passedCaption,
+      ),
       progress: 1,
       changesAt: phaseEndsAt === null ? null : phaseEndsAt - clockOffsetMs,
     };
@@ -136,5 +143,6 @@ export function getWidgetDisplay(
   const occurrence = counter.occurrences.find(
     ({replacedAt}) => replacedAt === null || serverNowMs < replacedAt,
   );
-  return getCountdownDisplay(occurrence!, environment);
+  const nextOccurrence = counter.occurrences.find(({at}) => serverNowMs < at);
+  return getCountdownDisplay(occurrence!, nextOccurrence, environment);
 }

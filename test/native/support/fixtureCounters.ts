@@ -98,5 +98,12 @@ export function buildFixtureCounters(): WidgetCounter[] {
         recurrence: 'monthly',
       }),
     ),
+    buildCounter(
+      createCountdown('weekly-all-day', {
+        targetLocalDateTime: '2027-01-15T00:00',
+        isAllDay: true,
+        recurrence: 'weekly',
+      }),
+    ),
   ];
 }
