@@ -22,7 +22,9 @@ export interface Connectivity {
 }
 
 export interface AppLifecycle {
-  /** Calls `listener` on every change. The app starts in the foreground. */
+  /** False when the system launches the app for a background task. */
+  isForeground(): boolean;
+  /** Calls `listener` on every change. */
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 

@@ -29,7 +29,8 @@ export function startSystemSync({
     }
   }
 
-  ticker.setRunning(true);
+  system.setState({isForeground: services.lifecycle.isForeground()});
+  ticker.setRunning(system.getState().isForeground);
   // On Android, Firestore outlives the activity, whose context may have stopped while offline.
   resetConnection(database, system.getState().isConnected);
   return combineSubscriptions([

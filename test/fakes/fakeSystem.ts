@@ -25,12 +25,18 @@ export class FakeConnectivity implements Connectivity {
 
 export class FakeLifecycle implements AppLifecycle {
   private readonly changes = new Emitter<boolean>();
+  private isInForeground = true;
+
+  isForeground(): boolean {
+    return this.isInForeground;
+  }
 
   subscribe(listener: (isForeground: boolean) => void) {
     return this.changes.subscribe(listener);
   }
 
   setForeground(isForeground: boolean): void {
+    this.isInForeground = isForeground;
     this.changes.emit(isForeground);
   }
 

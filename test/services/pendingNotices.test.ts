@@ -100,6 +100,19 @@ test('the next launch reports a tap that the headless task dropped', async () =>
   );
 });
 
+test('a launch in the background keeps a removal for the foreground', async () => {
+  const {phone, deleteCountersDuringHeadlessTask} =
+    await startMemberPhone('Laps');
+  await deleteCountersDuringHeadlessTask();
+  phone.lifecycle.setForeground(false);
+  await relaunchApp(phone);
+  expect(getToastMessage(phone)).toBeNull();
+
+  phone.lifecycle.setForeground(true);
+
+  expect(getToastMessage(phone)).toBe('Counter removed: “Laps”');
+});
+
 test('a removal in the background waits for the foreground', async () => {
   const {phone, counterIds, deleteCounters} = await startMemberPhone('Laps');
   phone.lifecycle.setForeground(false);
