@@ -21,14 +21,15 @@ export function createPhoneFrame(
     label: string,
     onPress: (platform: FakePlatform) => void,
   ) {
-    const onclick = () => {
+    const button = createElement('button', {}, label);
+    button.addEventListener('click', () => {
       const platform = getPlatform();
       if (platform) {
         onPress(platform);
         refreshToolbar();
       }
-    };
-    return createElement('button', {onclick}, label);
+    });
+    return button;
   }
 
   const offlineButton = createButton('Offline', ({connectivity}) =>

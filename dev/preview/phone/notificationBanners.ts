@@ -11,17 +11,15 @@ export function showNotificationBanners({push, clock}: FakePlatform): void {
   push.displays.subscribe(({counterId, title, body}) => {
     const banner = createElement(
       'button',
-      {
-        className: 'notification-banner',
-        onclick() {
-          banner.remove();
-          push.fireOpen(counterId);
-        },
-      },
+      {className: 'notification-banner'},
       createElement('img', {src: '/icon.svg', alt: ''}),
       createElement('strong', {}, title),
       createElement('span', {}, body),
     );
+    banner.addEventListener('click', () => {
+      banner.remove();
+      push.fireOpen(counterId);
+    });
     document.getElementById('notifications')?.replaceChildren(banner);
     setTimeout(() => banner.remove(), BANNER_DURATION_MS);
   });

@@ -24,7 +24,7 @@ async function askForPermission(title: string) {
 /** Copied text reaches every phone of the preview, and the computer's clipboard. */
 function createSharedClipboard({clipboard}: FakePlatform): ClipboardAccess {
   const channel = new BroadcastChannel('clipboard');
-  channel.onmessage = event => clipboard.setText(event.data);
+  channel.addEventListener('message', event => clipboard.setText(event.data));
   return {
     getText: () => clipboard.getText(),
     setText(text) {
