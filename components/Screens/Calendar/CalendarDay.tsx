@@ -3,7 +3,7 @@ import type {DateData} from 'react-native-calendars';
 import {formatDate} from '../../../lib/Helpers/dateTimeHelper';
 import {formatCount, formatNumber} from '../../../lib/Helpers/numberHelper';
 import {
-  MAX_DISPLAY_FONT_SCALE,
+  MAX_COMPACT_FONT_SCALE,
   MIN_TOUCH_SIZE,
   RADII,
   useTheme,
@@ -55,7 +55,7 @@ export function CalendarDay({date, marking = {}, onPress}: Props) {
           variant={isToday || isSelected ? 'bodyStrong' : 'body'}
           tone={isToday ? 'primary' : 'default'}
           color={isSelected ? colours.onPrimary : undefined}
-          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {formatNumber(date.day, locale)}
         </AppText>
         <View style={styles.dots}>

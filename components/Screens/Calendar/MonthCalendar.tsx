@@ -1,6 +1,6 @@
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import {addToDate} from '../../../lib/Domain/calendarDate';
 import {
@@ -11,6 +11,8 @@ import {formatDate} from '../../../lib/Helpers/dateTimeHelper';
 import {
   getAccentColours,
   MAX_DISPLAY_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  SCREEN_MARGIN,
   useTheme,
   type Theme,
 } from '../../../styles';
@@ -28,6 +30,8 @@ interface Props {
 
 const SUNDAY_DATE = '2023-01-01';
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
+/** Window width at which seven touch targets fit between the screen margins. */
+const MIN_INSET_WINDOW_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * SCREEN_MARGIN;
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
   weekVerticalMargin: 0,
@@ -52,8 +56,9 @@ export function MonthCalendar(props: Props) {
   const {selectedDate, onSelectDate, onShiftMonth} = props;
   const locale = useLocale();
   const theme = useTheme();
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   return (
-    <Card>
+    <Card style={isFullWidth && styles.fullWidth}>
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <IconButton
@@ -118,6 +123,7 @@ export function MonthCalendar(props: Props) {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: {marginHorizontal: -SCREEN_MARGIN, borderRadius: 0},
   content: {paddingTop: 4, paddingBottom: 8},
   titleRow: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4},
   weekdays: {flexDirection: 'row', paddingBottom: 2},
