@@ -5,9 +5,24 @@ import {
   GRADIENT_COLOURS,
   LIGHT_COLOURS,
 } from '../../styles/colours';
-import {PALETTES} from '../../styles/palettes';
+import {applyOpacity, PALETTES} from '../../styles/palettes';
 
 const MIN_CONTRAST = 4.5;
+const MIN_ICON_CONTRAST = 3;
+
+/** Returns the `#RRGGBB` result of drawing `#RRGGBBAA` `overlay` on `background`. */
+function blendColours(overlay: string, background: string): string {
+  const readByte = (colour: string, offset: number) =>
+    parseInt(colour.slice(offset, offset + 2), 16);
+  const alpha = readByte(overlay, 7) / 255;
+  const channels = [1, 3, 5].map(offset =>
+    Math.round(
+      readByte(overlay, offset) * alpha +
+        readByte(background, offset) * (1 - alpha),
+    ),
+  );
+  return `#${Buffer.from(channels).toString('hex')}`;
+}
 
 /** WCAG relative luminance of a `#RRGGBB` colour. */
 function getLuminance(colour: string): number {
@@ -59,12 +74,32 @@ describe.each([
   );
 });
 
-test.each(Object.entries(PALETTES))(
-  'text has contrast on the lightest end of the %s gradient',
-  (_name, {base}) => {
-    expect(getContrast(GRADIENT_COLOURS.text, base)).toBeGreaterThanOrEqual(
-      MIN_CONTRAST,
-    );
+describe.each(Object.entries(PALETTES))(
+  'contrast on the %s gradient',
+  (_name, {base, dark}) => {
+    const {text, fill, gold} = GRADIENT_COLOURS;
+
+    test('text on the lightest end', () => {
+      expect(getContrast(text, base)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+    });
+
+    // Stat tiles and step buttons lie in the lower half of a hero.
+    test('text on a translucent tile at the midpoint', () => {
+      const midpoint = blendColours(applyOpacity(dark, 0.5), base);
+      expect(
+        getContrast(text, blendColours(fill, midpoint)),
+      ).toBeGreaterThanOrEqual(MIN_CONTRAST);
+    });
+
+    test('an icon on a translucent button at the lightest end', () => {
+      expect(
+        getContrast(text, blendColours(fill, base)),
+      ).toBeGreaterThanOrEqual(MIN_ICON_CONTRAST);
+    });
+
+    test('a gold icon on the lightest end', () => {
+      expect(getContrast(gold, base)).toBeGreaterThanOrEqual(MIN_ICON_CONTRAST);
+    });
   },
 );
 

@@ -75,7 +75,7 @@ export function createConfetti(canvas: Canvas): Layer[] {
       )
       .join(''),
     fill,
-    opacity: 0.24,
+    opacity: 0.18,
   }));
 }
 
@@ -120,7 +120,7 @@ export function createBlossoms(canvas: Canvas): Layer[] {
   );
   return [
     createShadow(shaded.join(''), 0.15),
-    createHighlight(lit.join(''), 0.09),
+    createHighlight(lit.join(''), 0.06),
     createHighlight(petals.join(''), 0.13),
   ];
 }
