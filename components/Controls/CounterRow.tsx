@@ -18,6 +18,7 @@ import {AppText} from './AppText';
 import {COUNTER_ICONS} from '../../styles/counterIcons';
 import {IconTile} from './IconTile';
 import {RowPressable} from './RowPressable';
+import {useIsStackedLayout} from './useIsStackedLayout';
 
 export interface CounterRowHandlers extends Pick<
   AccessibilityProps,
@@ -37,9 +38,6 @@ interface Props extends CounterRowHandlers {
   isStacked?: boolean;
 }
 
-/** Window width, at normal text size, that a name and a figure need to share a line. */
-const MIN_INLINE_FIGURE_WIDTH = 270;
-
 export function CounterRow({
   counter,
   subtitle,
@@ -49,9 +47,8 @@ export function CounterRow({
   ...pressableProps
 }: Props) {
   const {accent} = useAccentColours(counter.colour);
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width < NARROW_WINDOW_WIDTH;
-  const isFigureBelow = width / fontScale < MIN_INLINE_FIGURE_WIDTH;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isFigureBelow = useIsStackedLayout();
   const label = [counter.name, figure?.description, subtitle]
     .filter(Boolean)
     .join(', ');

@@ -5,6 +5,7 @@ import {CARD_PADDING, ROW_HEIGHT, useTheme} from '../../styles';
 import {AppText} from './AppText';
 import {Icon, type IconDefinition} from './Icon';
 import {RowPressable} from './RowPressable';
+import {useIsStackedLayout} from './useIsStackedLayout';
 
 interface Props extends Pick<
   AccessibilityProps,
@@ -16,6 +17,8 @@ interface Props extends Pick<
   icon?: IconDefinition;
   /** Replaces `icon`, for an IconTile or an Avatar. */
   leading?: ReactNode;
+  /** Pills or chips: before `trailing`, or below the label with large text. */
+  accessory?: ReactNode;
   /** May contain buttons only when the row itself has no `onPress`. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -32,6 +35,7 @@ export function ListRow({
   value,
   icon,
   leading,
+  accessory,
   trailing,
   onPress,
   isStrong,
@@ -41,6 +45,8 @@ export function ListRow({
   ...accessibilityProps
 }: Props) {
   const {colours} = useTheme();
+  const isStacked = useIsStackedLayout();
+  const inlineAccessory = !isStacked && accessory;
   const content = (
     <>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
@@ -64,6 +70,9 @@ export function ListRow({
               {subtitle}
             </AppText>
           ) : null}
+          {isStacked && accessory ? (
+            <View style={styles.stackedAccessory}>{accessory}</View>
+          ) : null}
         </View>
         {value ? (
           <AppText tone="secondary" style={styles.value}>
@@ -71,7 +80,12 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {inlineAccessory || trailing ? (
+        <View style={styles.trailing}>
+          {inlineAccessory}
+          {trailing}
+        </View>
+      ) : null}
       {hasChevron && (
         <Icon icon={faChevronRight} size={12} color={colours.textSecondary} />
       )}
@@ -113,6 +127,12 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
   },
   labels: {flexShrink: 1},
+  stackedAccessory: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: 4,
+  },
   value: {flexShrink: 1},
   trailing: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

@@ -59,4 +59,5 @@ export * from './TextField';
 export * from './TileButton';
 export * from './useAndroidBack';
 export * from './useEntranceProgress';
+export * from './useIsStackedLayout';
 export * from './useLayoutSize';

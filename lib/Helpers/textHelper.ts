@@ -12,6 +12,11 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Replaces each space with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 /** Removes case and accents, for comparison. */
 export function foldText(text: string): string {
   return text

@@ -14,7 +14,7 @@ interface Props {
 export function DateRow({label, error, children}: Props) {
   return (
     <View>
-      <ListRow label={label} icon={faCalendarDay} trailing={children} />
+      <ListRow label={label} icon={faCalendarDay} accessory={children} />
       {error ? (
         <View style={styles.error}>
           <FieldError message={error} />

@@ -5,6 +5,7 @@ import type {Streak} from '../../../../lib/Domain/counter';
 import {MAX_PAST_STREAKS} from '../../../../lib/Domain/limits';
 import {formatShortDate} from '../../../../lib/Helpers/dateTimeHelper';
 import {formatCount} from '../../../../lib/Helpers/numberHelper';
+import {preventLineBreaks} from '../../../../lib/Helpers/textHelper';
 import {IconTile, ListRow, Pill, Section, Sheet} from '../../../Controls';
 import {useLocale} from '../../../Hooks/storeHooks';
 import {useNow} from '../../../Hooks/useNow';
@@ -37,9 +38,11 @@ export function PastStreaksSheet({streak, colour, onClose}: Props) {
             }
             label={formatCount(days, 'day', locale)}
             subtitle={[startAt, endAt]
-              .map(date => formatShortDate(date, nowMs, locale))
+              .map(date =>
+                preventLineBreaks(formatShortDate(date, nowMs, locale)),
+              )
               .join(' – ')}
-            trailing={days === best && <Pill label="Longest" />}
+            accessory={days === best && <Pill label="Longest" />}
             isStrong
           />
         ))}

@@ -11,6 +11,7 @@ import {
   pluralizeNoun,
 } from '../../../../lib/Helpers/numberHelper';
 import {formatMilestone} from '../../../../lib/Helpers/streakHelper';
+import {preventLineBreaks} from '../../../../lib/Helpers/textHelper';
 import {Confetti, StatTile} from '../../../Controls';
 import {useLocale} from '../../../Hooks/storeHooks';
 import {useCelebration} from '../../../Hooks/useCelebration';
@@ -58,7 +59,7 @@ export function StreakHero({counter, streak}: Props) {
         />
         <StatTile
           value={formatNumber(remainingDays, locale)}
-          label={`${pluralizeNoun(remainingDays, 'day')} to ${formatMilestone(next, locale)}`}
+          label={`${pluralizeNoun(remainingDays, 'day')} to ${preventLineBreaks(formatMilestone(next, locale))}`}
         />
       </View>
       {celebrationId && <Confetti key={celebrationId} />}

@@ -76,19 +76,17 @@ export function MemberList({counterId, isInviteRowHidden}: Props) {
               label={name}
               aria-label={`${name}, ${ROLE_LABELS[role]}`}
               onPress={hasMenu ? () => setMenuDeviceId(deviceId) : undefined}
+              accessory={<Pill label={ROLE_LABELS[role]} />}
               trailing={
-                <>
-                  <Pill label={ROLE_LABELS[role]} />
-                  <View style={styles.menuIcon}>
-                    {hasMenu && (
-                      <Icon
-                        icon={faEllipsis}
-                        size={16}
-                        color={colours.textSecondary}
-                      />
-                    )}
-                  </View>
-                </>
+                <View style={styles.menuIcon}>
+                  {hasMenu && (
+                    <Icon
+                      icon={faEllipsis}
+                      size={16}
+                      color={colours.textSecondary}
+                    />
+                  )}
+                </View>
               }
             />
           );

@@ -4,7 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import type {UpDownInfo} from '../../../../lib/Domain/counter';
 import {changeValue} from '../../../../lib/Services/operationService';
 import {SECTION_GAP} from '../../../../styles';
-import {Button, IntegerField, Sheet} from '../../../Controls';
+import {
+  Button,
+  IntegerField,
+  Sheet,
+  useIsStackedLayout,
+} from '../../../Controls';
 import {useAppContext} from '../../../Hooks/useAppContext';
 import {useIntegerInput} from '../../../Hooks/useIntegerInput';
 
@@ -18,6 +23,8 @@ const AMOUNT_BOUNDS = {min: 1, max: null};
 export function AmountSheet({counter, onClose}: Props) {
   const context = useAppContext();
   const input = useIntegerInput(AMOUNT_BOUNDS);
+  // With large text, a label needs its button's whole width.
+  const hasIcons = !useIsStackedLayout();
 
   function submitAmount(sign: 1 | -1) {
     const amount = input.readValue();
@@ -36,14 +43,14 @@ export function AmountSheet({counter, onClose}: Props) {
         <View style={styles.buttons}>
           <Button
             label="Take away"
-            icon={faMinus}
+            icon={hasIcons ? faMinus : undefined}
             variant="tinted"
             onPress={() => submitAmount(-1)}
             style={styles.button}
           />
           <Button
             label="Add"
-            icon={faPlus}
+            icon={hasIcons ? faPlus : undefined}
             onPress={() => submitAmount(1)}
             style={styles.button}
           />
@@ -61,5 +68,5 @@ export function AmountSheet({counter, onClose}: Props) {
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', gap: SECTION_GAP},
-  button: {flex: 1, paddingHorizontal: 8},
+  button: {flex: 1, paddingHorizontal: 4},
 });
