@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MAX_DISPLAY_FONT_SCALE, MIN_TOUCH_SIZE} from '../../styles';
+import {MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE} from '../../styles';
 import {AppText} from './AppText';
 
 interface Props {
@@ -18,7 +18,7 @@ export function NavigationBar({title, left, right}: Props) {
           role="heading"
           variant="subheading"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           isCentered
           style={styles.title}>
           {title}

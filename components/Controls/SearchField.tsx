@@ -5,8 +5,9 @@ import {IconButton} from './IconButton';
 import {TextField} from './TextField';
 
 interface Props {
-  /** Also the placeholder. */
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   onChangeText(text: string): void;
 }
@@ -16,7 +17,7 @@ export function SearchField(props: Props) {
     <TextField
       {...props}
       isLabelHidden
-      placeholder={props.label}
+      placeholder={props.placeholder ?? props.label}
       icon={faMagnifyingGlass}
       autoCapitalize="none"
       autoCorrect={false}

@@ -93,8 +93,8 @@ export function SheetPanel({
                 <AppText
                   role="heading"
                   variant="heading"
-                  numberOfLines={2}
-                  style={styles.filling}>
+                  numberOfLines={3}
+                  style={styles.title}>
                   {title}
                 </AppText>
                 <IconButton
@@ -153,6 +153,7 @@ const useStyles = createThemedStyles(({colours}) =>
       paddingRight: 10,
       paddingBottom: 8,
     },
+    title: {flex: 1, paddingVertical: 8},
     scroll: {flexGrow: 0},
     content: {gap: SECTION_GAP, paddingHorizontal: SCREEN_MARGIN},
     footer: {gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: SECTION_GAP},

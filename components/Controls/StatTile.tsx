@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {GRADIENT_COLOURS, MAX_DISPLAY_FONT_SCALE, RADII} from '../../styles';
+import {GRADIENT_COLOURS, MAX_COMPACT_FONT_SCALE, RADII} from '../../styles';
 import {AppText} from './AppText';
 
 interface Props {
@@ -21,7 +21,7 @@ export function StatTile({value, label}: Props) {
       <AppText
         variant="caption"
         tone="onGradient"
-        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         isCentered>
         {label}
       </AppText>

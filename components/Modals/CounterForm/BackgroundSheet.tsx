@@ -6,7 +6,12 @@ import {
   type ColourName,
 } from '../../../lib/Domain/appearance';
 import {capitalizeText} from '../../../lib/Helpers/textHelper';
-import {CARD_PADDING, GRADIENT_COLOURS, RADII} from '../../../styles';
+import {
+  CARD_PADDING,
+  GRADIENT_COLOURS,
+  MAX_COMPACT_FONT_SCALE,
+  RADII,
+} from '../../../styles';
 import {
   AppText,
   GradientSurface,
@@ -48,7 +53,11 @@ export function BackgroundSheet({
               colour={colour}
               background={background}
               style={[styles.tile, background !== 'plain' && styles.artwork]}>
-              <AppText variant="label" tone="onGradient" style={styles.name}>
+              <AppText
+                variant="label"
+                tone="onGradient"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                style={styles.name}>
                 {capitalizeText(background)}
               </AppText>
               {background === value && (

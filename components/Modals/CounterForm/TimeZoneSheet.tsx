@@ -35,6 +35,7 @@ export function TimeZoneSheet({value, eventMs, onSelect, onClose}: Props) {
       <View style={styles.search}>
         <SearchField
           label="Search by city or country"
+          placeholder="City or country"
           value={query}
           onChangeText={setQuery}
         />

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import type {IconName} from '../../../lib/Domain/appearance';
-import {GRADIENT_COLOURS, MAX_DISPLAY_FONT_SCALE} from '../../../styles';
+import {GRADIENT_COLOURS, MAX_COMPACT_FONT_SCALE} from '../../../styles';
 import {COUNTER_ICONS} from '../../../styles/counterIcons';
 import {AppText, Icon, ProgressRing, RollingNumber} from '../../Controls';
 
@@ -48,7 +48,7 @@ export function NumberRing({
       <AppText
         variant={size > LARGE_RING_SIZE ? 'heading' : 'label'}
         tone="onGradient"
-        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.caption}>
         {caption}
       </AppText>

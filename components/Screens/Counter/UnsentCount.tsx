@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {formatCount} from '../../../lib/Helpers/numberHelper';
-import {MAX_DISPLAY_FONT_SCALE} from '../../../styles';
+import {MAX_COMPACT_FONT_SCALE} from '../../../styles';
 import {AppText} from '../../Controls';
 import {useIsOffline, useLocale} from '../../Hooks/storeHooks';
 import {useCounterSelection} from '../../Hooks/useCounterSelection';
@@ -38,7 +38,7 @@ export function UnsentCount({counterId}: Props) {
       variant="caption"
       tone="onGradient"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
       {formatCount(count, 'unsent change', locale)}
     </AppText>
   );
