@@ -12,6 +12,8 @@ export const TALL_ROW_HEIGHT = 68;
 
 /** Windows narrower than this get denser rows and cards. */
 export const NARROW_WINDOW_WIDTH = 360;
+/** In windows shorter than this, full-size hero artwork would push content out of view. */
+export const SHORT_WINDOW_HEIGHT = 760;
 
 export const RADII = {
   header: 32,

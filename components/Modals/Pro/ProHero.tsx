@@ -1,13 +1,13 @@
 import {faCrown} from '@fortawesome/free-solid-svg-icons/faCrown';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   FREE_COUNTER_LIMIT,
   FREE_HISTORY_DAYS,
   FREE_MEMBER_LIMIT,
 } from '../../../lib/Domain/limits';
 import type {ProReason} from '../../../lib/Stores/overlayStore';
-import {GRADIENT_COLOURS} from '../../../styles';
+import {GRADIENT_COLOURS, SHORT_WINDOW_HEIGHT} from '../../../styles';
 import {AppText, Confetti, Icon, IconButton} from '../../Controls';
 
 interface Props {
@@ -35,15 +35,20 @@ function getLines(reason: ProReason | null, isPro: boolean): string[] {
 }
 
 export function ProHero({reason, isPro, isCelebrating, onClose}: Props) {
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
-    <View style={styles.hero}>
-      <Icon icon={faCrown} size={56} color={GRADIENT_COLOURS.gold} />
+    <View style={[styles.hero, !isShort && styles.tall]}>
+      <Icon
+        icon={faCrown}
+        size={isShort ? 40 : 56}
+        color={GRADIENT_COLOURS.gold}
+      />
       <AppText
         role="heading"
         variant="title"
         tone="onGradient"
         isCentered
-        style={styles.title}>
+        style={[styles.title, !isShort && styles.tallTitle]}>
         Countalong Pro
       </AppText>
       {getLines(reason, isPro).map(line => (
@@ -65,7 +70,9 @@ export function ProHero({reason, isPro, isCelebrating, onClose}: Props) {
 }
 
 const styles = StyleSheet.create({
-  hero: {alignItems: 'center', paddingTop: 36, paddingBottom: 14},
-  title: {marginTop: 18, marginBottom: 6},
+  hero: {alignItems: 'center', paddingTop: 6, paddingBottom: 8},
+  tall: {paddingTop: 36, paddingBottom: 14},
+  title: {marginTop: 8, marginBottom: 4},
+  tallTitle: {marginTop: 18, marginBottom: 6},
   close: {position: 'absolute', top: 0, left: 0},
 });

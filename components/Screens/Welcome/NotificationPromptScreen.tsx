@@ -27,7 +27,7 @@ export function NotificationPromptScreen() {
             <Icon icon={faBell} size={80} color={GRADIENT_COLOURS.gold} />
           }
           title="Don't miss the moment"
-          message="Get a nudge when the big day comes, a streak grows or a shared count moves."
+          message="Get a nudge when the big day comes or a shared count moves."
         />
       }
       contentStyle={styles.content}
@@ -44,17 +44,17 @@ export function NotificationPromptScreen() {
       <FeatureRow
         icon={faHourglassHalf}
         title="Reminders"
-        description="Before an event, or every day at your time."
+        description="Before an event, or every day."
       />
       <FeatureRow
         icon={faMedal}
         title="Milestones"
-        description="Day 100, an anniversary, a target reached."
+        description="Day 100, an anniversary, a target."
       />
       <FeatureRow
         icon={faBolt}
         title="Updates"
-        description="When someone changes a shared counter."
+        description="When others change a counter."
       />
       <AppText variant="caption" tone="secondary">
         You can turn each kind off in Settings.

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {SHORT_WINDOW_HEIGHT} from '../../../styles';
 import {AppText} from '../../Controls';
 
 interface Props {
@@ -9,11 +10,8 @@ interface Props {
   isTitleOnly?: boolean;
 }
 
-/** On a shorter screen the artwork would push the screen's content out of view. */
-const MIN_ARTWORK_WINDOW_HEIGHT = 760;
-
 export function OnboardingHero({artwork, title, message, isTitleOnly}: Props) {
-  const isTall = useWindowDimensions().height >= MIN_ARTWORK_WINDOW_HEIGHT;
+  const isTall = useWindowDimensions().height >= SHORT_WINDOW_HEIGHT;
   return (
     <View style={styles.hero}>
       {isTall && !isTitleOnly && <View style={styles.artwork}>{artwork}</View>}
@@ -30,7 +28,7 @@ export function OnboardingHero({artwork, title, message, isTitleOnly}: Props) {
 }
 
 const styles = StyleSheet.create({
-  hero: {gap: 8, paddingHorizontal: 8},
+  hero: {gap: 8},
   artwork: {alignItems: 'center', marginTop: 28, marginBottom: 10},
   message: {alignSelf: 'center', maxWidth: 320, marginBottom: 12},
 });

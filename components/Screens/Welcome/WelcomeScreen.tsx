@@ -2,7 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {startWithName} from '../../../lib/Services/onboardingService';
-import {AppLogo, Button, HeroScreen, LoadingState} from '../../Controls';
+import {
+  AppLogo,
+  Button,
+  HeroScreen,
+  LoadingState,
+  useIsStackedLayout,
+} from '../../Controls';
 import {useAppContext} from '../../Hooks/useAppContext';
 import {DisplayNameField} from './DisplayNameField';
 import {OnboardingHero} from './OnboardingHero';
@@ -21,10 +27,12 @@ export function WelcomeScreen() {
   );
   // The keyboard leaves room for the field and its button only.
   const isTyping = useIsKeyboardOpen();
+  // With large text, the full hero would push the field out of view.
+  const isLargeText = useIsStackedLayout();
   const form = useDisplayNameForm('', name => startWithName(context, name));
   const hero = (
     <OnboardingHero
-      isTitleOnly={isTyping}
+      isTitleOnly={isTyping || isLargeText}
       artwork={<AppLogo />}
       title="Countalong"
       message="Count up, count down and keep streaks with the people you care about."
