@@ -8,6 +8,7 @@ interface Props {
   label: string;
   onPress(): void;
   icon?: IconDefinition;
+  trailingIcon?: IconDefinition;
   isSmall?: boolean;
   /** Defaults to `label`. */
   'aria-label'?: string;
@@ -17,6 +18,7 @@ export function Chip({
   label,
   onPress,
   icon,
+  trailingIcon,
   isSmall,
   'aria-label': ariaLabel = label,
 }: Props) {
@@ -25,7 +27,12 @@ export function Chip({
       aria-label={ariaLabel}
       onPress={() => onPress()}
       style={styles.target}>
-      <Pill label={label} icon={icon} isLarge={!isSmall} />
+      <Pill
+        label={label}
+        icon={icon}
+        trailingIcon={trailingIcon}
+        isLarge={!isSmall}
+      />
     </ScalePressable>
   );
 }
@@ -35,5 +42,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    paddingVertical: 3,
   },
 });

@@ -6,13 +6,21 @@ import {Icon, type IconDefinition} from './Icon';
 interface Props {
   label: string;
   icon?: IconDefinition;
+  trailingIcon?: IconDefinition;
   color?: string;
   backgroundColor?: string;
   isLarge?: boolean;
 }
 
 /** A static label, such as a role. Chip is its pressable form. */
-export function Pill({label, icon, color, backgroundColor, isLarge}: Props) {
+export function Pill({
+  label,
+  icon,
+  trailingIcon,
+  color,
+  backgroundColor,
+  isLarge,
+}: Props) {
   const {colours} = useTheme();
   return (
     <View
@@ -29,6 +37,13 @@ export function Pill({label, icon, color, backgroundColor, isLarge}: Props) {
         style={styles.label}>
         {label}
       </AppText>
+      {trailingIcon && (
+        <Icon
+          icon={trailingIcon}
+          size={13}
+          color={color ?? colours.textSecondary}
+        />
+      )}
     </View>
   );
 }

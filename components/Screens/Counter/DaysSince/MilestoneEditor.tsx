@@ -67,7 +67,7 @@ export function MilestoneEditor({milestones, onChange, colour}: Props) {
             key={days}
             label={formatCount(days, 'day', locale)}
             aria-label={`Remove ${formatCount(days, 'day', locale)}`}
-            icon={faXmark}
+            trailingIcon={faXmark}
             onPress={() => onChange(milestones.filter(other => other !== days))}
           />
         ))}
