@@ -14,7 +14,7 @@ const ROLE_ABILITIES: Record<CounterType, Record<InviteRole, string>> = {
     viewer: 'watch the count, but not change it',
   },
   countdown: {
-    editor: 'follow this countdown, but not move it',
+    editor: 'follow this countdown, not move it',
     viewer: 'follow this countdown',
   },
   days_since: {

@@ -67,7 +67,7 @@ test("says that a countdown's editors cannot move it", async () => {
 
   expect(
     await phone.screen.findByText(
-      'Editors can follow this countdown, but not move it.',
+      'Editors can follow this countdown, not move it.',
     ),
   ).toBeVisible();
 });

@@ -8,12 +8,15 @@ const QR_TILE_SIZE = 212;
 
 interface Props {
   counter: CounterAppearance;
+  /** Shown above the tile. */
+  message: string;
+  /** Shown below the tile. */
   caption: string;
   /** The QR code, or what stands for it. Drawn on white in both colour schemes. */
   children: ReactNode;
 }
 
-export function InviteCard({counter, caption, children}: Props) {
+export function InviteCard({counter, message, caption, children}: Props) {
   return (
     <GradientSurface
       colour={counter.colour}
@@ -23,7 +26,7 @@ export function InviteCard({counter, caption, children}: Props) {
         {counter.name}
       </AppText>
       <AppText variant="callout" tone="onGradient" isCentered>
-        Scan to count along. No account needed.
+        {message}
       </AppText>
       <View style={styles.tile}>{children}</View>
       <AppText variant="caption" tone="onGradient" isCentered>

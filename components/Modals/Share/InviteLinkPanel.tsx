@@ -27,6 +27,7 @@ import {useAsyncValue} from '../../Hooks/useAsyncValue';
 import {InviteCard} from './InviteCard';
 
 const QR_SIZE = 176;
+const SCAN_MESSAGE = 'Scan to join. No account needed.';
 
 interface Props {
   counter: CounterInfo;
@@ -56,7 +57,10 @@ export function InviteLinkPanel({counter, role}: Props) {
 
   if (!result) {
     return (
-      <InviteCard counter={counter} caption="Getting your link…">
+      <InviteCard
+        counter={counter}
+        message={SCAN_MESSAGE}
+        caption="Getting your link…">
         <ActivityIndicator
           aria-label="Getting your link"
           color={LIGHT_COLOURS.primary}
@@ -69,6 +73,7 @@ export function InviteLinkPanel({counter, role}: Props) {
       <>
         <InviteCard
           counter={counter}
+          message={result.isOk ? 'No active link' : "Can't get your link"}
           caption={
             result.isOk
               ? 'This link was revoked and no longer works.'
@@ -98,6 +103,7 @@ export function InviteLinkPanel({counter, role}: Props) {
     <>
       <InviteCard
         counter={counter}
+        message={SCAN_MESSAGE}
         caption={`Works until ${formatShortDate(expiryDate, context.ticker.getNowMs(), locale)}`}>
         <View accessible role="img" aria-label="Invite QR code">
           <QrCode value={link} size={QR_SIZE} />
