@@ -81,7 +81,7 @@ export function describeHomeRow(
       return isOffline && pendingCount > 0
         ? {
             figure,
-            subtitle: `${formatCount(pendingCount, 'tap', locale)} to send`,
+            subtitle: formatCount(pendingCount, 'unsent change', locale),
           }
         : {
             figure,

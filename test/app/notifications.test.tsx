@@ -92,7 +92,7 @@ describe("a viewer's reminder sheet", () => {
       );
     }
     async function addCustomReminder(dayCountText: string) {
-      await pressControl(phone, 'Another time before');
+      await pressControl(phone, 'Add another time');
       await typeText(phone, 'How long before?', dayCountText);
       await pressControl(phone, 'Add reminder');
     }

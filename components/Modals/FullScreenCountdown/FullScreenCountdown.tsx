@@ -89,7 +89,7 @@ export function FullScreenCountdown({counter, onClose}: Props) {
 const styles = StyleSheet.create({
   surface: {flex: 1},
   bar: {
-    alignItems: 'flex-end',
+    alignItems: 'flex-start',
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 8,
   },

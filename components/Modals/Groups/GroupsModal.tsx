@@ -1,3 +1,4 @@
+import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
@@ -69,6 +70,7 @@ export function GroupsModal({navigation}: Props) {
       {isOffline && (
         <Notice
           tone="warning"
+          icon={faCloudArrowUp}
           style={groups.length > 0 && styles.notice}
           message="You're offline. Connect to change your groups."
         />

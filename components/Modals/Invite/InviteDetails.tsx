@@ -60,7 +60,7 @@ export function InviteDetails({preview}: Props) {
         <Notice
           tone="warning"
           title="This counter is full"
-          message={`Ask ${ownerName} to make room or get Pro. Your invite will still work then.`}
+          message={`Your invite will work once ${ownerName} makes room or gets Pro.`}
         />
       )}
       {!isMember && (

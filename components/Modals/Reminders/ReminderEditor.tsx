@@ -88,7 +88,7 @@ export function ReminderEditor({counterType, reminders, onChange}: Props) {
           {renderOptions('before_event')}
           <ListRow
             icon={faPlus}
-            label="Another time before"
+            label="Add another time"
             hasChevron={false}
             onPress={() => setOpenInput('offset')}
           />

@@ -1,6 +1,6 @@
+import {faCloud} from '@fortawesome/free-solid-svg-icons/faCloud';
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
-import {faWifi} from '@fortawesome/free-solid-svg-icons/faWifi';
 import {StyleSheet} from 'react-native';
 import {getLocalDate} from '../../../lib/Domain/calendarDate';
 import type {ApiKey} from '../../../lib/Domain/documents';
@@ -9,6 +9,7 @@ import {
   MAX_API_KEYS,
 } from '../../../lib/Domain/limits';
 import {formatDate} from '../../../lib/Helpers/dateTimeHelper';
+import {preventLineBreaks} from '../../../lib/Helpers/textHelper';
 import {revokeApiKey} from '../../../lib/Services/apiKeyService';
 import {copyText} from '../../../lib/Services/clipboardService';
 import {showProPrompt} from '../../../lib/Services/overlayService';
@@ -41,7 +42,7 @@ export function ApiKeyList({keys}: Props) {
     return isOffline ? (
       <EmptyState
         style={styles.empty}
-        icon={faWifi}
+        icon={faCloud}
         title="You're offline"
         message="Your keys appear here once you're connected."
       />
@@ -61,7 +62,8 @@ export function ApiKeyList({keys}: Props) {
   }
 
   function describeKey({prefix, createdAt}: ApiKey): string {
-    return `${prefix}… · ${formatDate(getLocalDate(createdAt, locale.timeZone), locale, 'dayMonthYear')}`;
+    const date = getLocalDate(createdAt, locale.timeZone);
+    return `${prefix}… · ${preventLineBreaks(formatDate(date, locale, 'dayMonthYear'))}`;
   }
 
   return (
@@ -69,7 +71,7 @@ export function ApiKeyList({keys}: Props) {
       {!isPro && (
         <Notice
           tone="warning"
-          message="These keys are paused, because the API needs Pro."
+          message="These keys are paused until you get Pro."
           actions={[
             {label: 'See Pro', onPress: () => showProPrompt(context, 'api')},
           ]}

@@ -141,7 +141,7 @@ export default {
     await phone.page.getByRole('checkbox', {name: '1 day before'}).click();
     await phone.page.getByRole('checkbox', {checked: true}).waitFor();
     await phone.capture('reminders');
-    await pressButton(phone.page, 'Another time before');
+    await pressButton(phone.page, 'Add another time');
     await pressButton(phone.page, 'Add reminder');
     await captureAfterText(phone, 'Enter a number', 'reminders-custom');
     const deniedPhone = await openPhone({

@@ -52,7 +52,7 @@ async function renderFailedTap() {
   const {phone, counterId} = tally;
   phone.goOffline();
   await pressControl(phone, 'Increase Laps');
-  await phone.screen.findByText('1 tap to send');
+  await phone.screen.findByText('1 unsent change');
   phone.stopApp();
   const stores = createStores(phone.storage, phone.locale.getLocaleSettings());
   await stores.hydrateStores();
@@ -98,7 +98,7 @@ describe('a tally row', () => {
     phone.goOffline();
     await pressControl(phone, 'Increase Laps');
     await pressControl(phone, 'Increase Laps');
-    expect(await phone.screen.findByText('2 taps to send')).toBeOnTheScreen();
+    expect(await phone.screen.findByText('2 unsent changes')).toBeOnTheScreen();
   });
 
   test('disables both buttons for a viewer', async () => {

@@ -76,7 +76,7 @@ test('a team counts guests at two doors with a poor signal, and no tap is lost o
   await waitForText(backDoorPhone.page, /^Offline$/);
   await backDoorPhone.restart({isOffline: true});
   await pressButton(backDoorPhone.page, 'Not now');
-  await waitForText(backDoorPhone.page, /\d+ taps to send/);
+  await waitForText(backDoorPhone.page, /\d+ unsent changes/);
   await pressButton(backDoorPhone.page, /^Guests in, /);
   await backDoorPhone.control(({connectivity}) =>
     connectivity.setConnected(true),

@@ -127,6 +127,7 @@ footer a {
   margin: 0 auto;
   padding: 32px 0 72px;
   text-align: center;
+  text-wrap: balance;
 }
 .message > :is(.button, .stores) {
   width: 100%;

@@ -12,6 +12,7 @@
   gap: 4px;
   padding-bottom: 8px;
   text-align: center;
+  text-wrap: balance;
 }
 .avatar {
   display: grid;
