@@ -136,3 +136,16 @@ test('tells equal names apart', async () => {
   );
   expect(new Set(labels).size).toBe(2);
 });
+
+test('names the tag of an equal name when confirming a removal', async () => {
+  const {mia, counterId} = await createTwoMemberCounter();
+  await addMember(mia, counterId, await createTestDevice({displayName: 'Jon'}));
+  const phone = await renderMembers(counterId, mia);
+  const [label] = await phone.screen.findAllByText(/^Jon #\d{5}$/);
+  const name: string = label?.props.children;
+
+  await pressControl(phone, `${name}, Editor`);
+  await pressControl(phone, 'Remove from counter');
+
+  expect(await phone.screen.findByText(`Remove ${name}?`)).toBeVisible();
+});

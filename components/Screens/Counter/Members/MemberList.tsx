@@ -111,7 +111,7 @@ export function MemberList({counterId, isInviteRowHidden}: Props) {
         <MemberMenu
           entry={entry}
           member={menuMember}
-          title={formatMemberName(menuMember, ownDeviceId, nameTags)}
+          name={formatMemberName(menuMember, ownDeviceId, nameTags)}
           onClose={() => setMenuDeviceId(null)}
           onLeft={() => navigation.goBack()}
         />

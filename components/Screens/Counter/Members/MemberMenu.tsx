@@ -19,15 +19,17 @@ import {useAppContext} from '../../../Hooks/useAppContext';
 interface Props {
   entry: CounterEntry;
   member: Membership;
-  title: string;
+  /** The name as listed, with the tag that tells equal names apart. */
+  name: string;
   onClose(): void;
   onLeft(): void;
 }
 
-export function MemberMenu({entry, member, title, onClose, onLeft}: Props) {
+export function MemberMenu({entry, member, name, onClose, onLeft}: Props) {
   const context = useAppContext();
   const isSelf = member.deviceId === entry.membership.deviceId;
   const canManage = entry.membership.role === 'owner' && !isSelf;
+  const namedMember = {...member, displayName: name};
 
   async function confirmLeaving() {
     if (await leaveCounter(context, entry.counter)) {
@@ -38,25 +40,25 @@ export function MemberMenu({entry, member, title, onClose, onLeft}: Props) {
   return (
     <MenuSheet
       isVisible
-      title={title}
+      title={name}
       onClose={onClose}
       items={[
         canManage &&
           member.role === 'viewer' && {
             label: 'Make editor',
             icon: faPen,
-            onPress: () => changeMemberRole(context, member, 'editor'),
+            onPress: () => changeMemberRole(context, namedMember, 'editor'),
           },
         canManage &&
           member.role === 'editor' && {
             label: 'Make viewer',
             icon: faEye,
-            onPress: () => changeMemberRole(context, member, 'viewer'),
+            onPress: () => changeMemberRole(context, namedMember, 'viewer'),
           },
         canManage && {
           label: 'Make owner',
           icon: faCrown,
-          onPress: () => transferOwnership(context, member),
+          onPress: () => transferOwnership(context, namedMember),
         },
         !isSelf && {
           label: 'Report',
@@ -67,7 +69,7 @@ export function MemberMenu({entry, member, title, onClose, onLeft}: Props) {
           label: 'Remove from counter',
           icon: faUserMinus,
           isDestructive: true,
-          onPress: () => removeMember(context, member),
+          onPress: () => removeMember(context, namedMember),
         },
         isSelf && {
           label: 'Leave counter',
