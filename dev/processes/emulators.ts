@@ -24,6 +24,16 @@ import {assertEmulatorPrerequisites, assertPortsFree} from './prerequisites';
 import {addCleanup, ScriptError} from './runScript';
 
 const WORKER_COUNT = 4;
+const PORT_NAMES = [
+  'auth',
+  'firestore',
+  'proxiedFirestore',
+  'firestoreWebsocket',
+  'functions',
+  'hub',
+  'eventarc',
+  'tasks',
+] as const;
 
 export interface EmulatorOptions {
   portOffset: number;
@@ -116,26 +126,10 @@ async function warmWorkers(portOffset: number, logPath: string) {
 
 export async function assertEmulatorsCanStart(portOffset: number) {
   assertEmulatorPrerequisites();
-  const {
-    auth,
-    firestore,
-    proxiedFirestore,
-    firestoreWebsocket,
-    functions,
-    hub,
-    eventarc,
-    tasks,
-  } = getPorts(portOffset);
-  await assertPortsFree({
-    auth,
-    firestore,
-    proxiedFirestore,
-    firestoreWebsocket,
-    functions,
-    hub,
-    eventarc,
-    tasks,
-  });
+  const ports = getPorts(portOffset);
+  await assertPortsFree(
+    Object.fromEntries(PORT_NAMES.map(name => [name, ports[name]])),
+  );
 }
 
 /** Starts Auth, Firestore and Functions for the lifetime of the script. */
